@@ -1,0 +1,76 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
+
+// A directory imports only from directories later in this list.
+const LAYERS = [
+  'app',
+  'src/components',
+  'src/hooks',
+  'src/providers',
+  'src/lib',
+  'src/services',
+  'src/core',
+];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: layer,
+  from: LAYERS.slice(0, index + 1),
+}));
+
+const boundaryZones = [
+  { target: ['app', 'src', 'index.tsx'], from: ['dev', 'tests'] },
+  { target: [...LAYERS, 'src/theme', 'src/i18n', 'src/AppRoot.tsx'], from: 'src/platform' },
+  { target: 'src/platform', from: ['app', 'src/components', 'src/hooks', 'src/lib'] },
+  { target: 'src/core', from: ['src/i18n', 'src/theme'] },
+];
+
+const restrictedImports = [
+  { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
+  { name: 'lodash', message: 'Import lodash/<name>.' },
+  { name: 'date-fns', message: 'Import date-fns/<name>.' },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'artifacts', 'test-results', 'android', 'ios']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: {
+      'no-restricted-imports': ['error', { paths: restrictedImports }],
+      // tsc checks these; the ESLint versions parse every imported package.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...boundaryZones] }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['src/core/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: restrictedImports,
+          patterns: ['react', 'react-*', 'expo', 'expo-*', '@react-native*'],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);
