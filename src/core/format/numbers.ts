@@ -1,0 +1,47 @@
+/** Shown in place of a value that has no data. */
+export const NO_DATA_TEXT = '–';
+
+const MINUS_SIGN = '−';
+
+/** Rounds to a fixed number of decimals, with an ASCII minus and never "-0.0". */
+export function formatPlainDecimal(value: number, fractionDigitCount: number): string {
+  const text = value.toFixed(fractionDigitCount);
+  return Number(text) === 0 ? text.replace('-', '') : text;
+}
+
+export function formatDecimal(value: number, fractionDigitCount: number): string {
+  return formatPlainDecimal(value, fractionDigitCount).replace('-', MINUS_SIGN);
+}
+
+/** Returns "54.8", "≥54.8" for a lower bound, or a dash for no data. */
+export function formatLevel(levelDb: number | undefined, isLowerBound = false): string {
+  if (levelDb === undefined) return NO_DATA_TEXT;
+  return (isLowerBound ? '≥' : '') + formatDecimal(levelDb, 1);
+}
+
+/** Returns "+1.4", "−0.3" or "0.0". */
+export function formatLevelDifference(differenceDb: number): string {
+  const text = formatDecimal(differenceDb, 1);
+  return Number(text) > 0 ? `+${text}` : text;
+}
+
+/** Returns "31.5", "500" or "1.25k". */
+export function formatBandCenter(centerHz: number): string {
+  return centerHz < 1000 ? String(centerHz) : `${centerHz / 1000}k`;
+}
+
+/** Returns "52.48210, −1.89320"; five decimals resolve about 1 m. */
+export function formatCoordinates({ lat, lon }: { lat: number; lon: number }): string {
+  return `${formatDecimal(lat, 5)}, ${formatDecimal(lon, 5)}`;
+}
+
+/** Parses a typed number with a decimal point or comma; undefined for any other text. */
+export function parseDecimal(text: string): number | undefined {
+  const normalized = text
+    .normalize('NFKC')
+    .replace(/[−–]/, '-')
+    .replace(',', '.')
+    .trim()
+    .replace(/^([+-])\s+/, '$1');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : undefined;
+}

@@ -1,0 +1,26 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
+const TIME_PATTERNS = {
+  date: 'd MMM yyyy',
+  dayMonth: 'd MMM',
+  isoDate: 'yyyy-MM-dd',
+  minute: 'HH:mm',
+  second: 'HH:mm:ss',
+  utcOffset: "'UTC'xxx",
+};
+
+export type TimeStyle = keyof typeof TIME_PATTERNS;
+
+/** Formats instant (an ISO string, epoch milliseconds or a Date) on the clock of timeZone. */
+export function formatTime(
+  instant: string | number | Date,
+  timeZone: string,
+  style: TimeStyle,
+): string {
+  return formatInTimeZone(instant, timeZone, TIME_PATTERNS[style]);
+}
+
+/** Returns the epoch milliseconds at offsetS into a measurement. */
+export function getInstantMs({ startedAt }: { startedAt: string }, offsetS: number): number {
+  return Date.parse(startedAt) + offsetS * 1000;
+}

@@ -1,0 +1,12 @@
+export type * from './audio-input';
+export type * from './billing';
+export type * from './camera';
+export type * from './common';
+export type * from './documents';
+export type * from './file-store';
+export type * from './image-processor';
+export type * from './key-value-store';
+export type * from './location-source';
+export type * from './services';
+export type * from './system';
+export type * from './views';
