@@ -1,1 +1,3 @@
-export const report = {} as const;
+export const report = {
+  templates: { shortSummary: 'Short summary', fullReport: 'Full technical report' },
+} as const;
