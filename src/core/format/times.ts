@@ -1,4 +1,5 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 const TIME_PATTERNS = {
   date: 'd MMM yyyy',
@@ -23,4 +24,10 @@ export function formatTime(
 /** Returns the epoch milliseconds at offsetS into a measurement. */
 export function getInstantMs({ startedAt }: { startedAt: string }, offsetS: number): number {
   return Date.parse(startedAt) + offsetS * 1000;
+}
+
+/** Returns how far the clock of timeZone is ahead of UTC at instantMs. */
+export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
+  // Given a zone name, getTimezoneOffset reads its date as wall-clock time, not as an instant.
+  return getTimezoneOffset(formatInTimeZone(instantMs, timeZone, 'xxx'));
 }

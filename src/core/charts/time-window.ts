@@ -1,0 +1,44 @@
+import clamp from 'lodash/clamp';
+
+/** The part of a measurement that a chart shows, as offsets from its start. */
+export interface TimeWindow {
+  fromS: number;
+  toS: number;
+}
+
+export const MIN_WINDOW_S = 5;
+
+export function getWindowLengthS({ fromS, toS }: TimeWindow): number {
+  return toS - fromS;
+}
+
+function fitWindow(fromS: number, lengthS: number, spanS: number): TimeWindow {
+  const fittedFromS = clamp(fromS, 0, spanS - lengthS);
+  return { fromS: fittedFromS, toS: fittedFromS + lengthS };
+}
+
+/** Magnifies by factor, keeping focusS at the same position where spanS allows. */
+export function zoomWindow(
+  window: TimeWindow,
+  factor: number,
+  focusS: number,
+  spanS: number,
+): TimeWindow {
+  const previousLengthS = getWindowLengthS(window);
+  const lengthS = clamp(previousLengthS / factor, Math.min(MIN_WINDOW_S, spanS), spanS);
+  const focusFraction = (focusS - window.fromS) / previousLengthS;
+  return fitWindow(focusS - focusFraction * lengthS, lengthS, spanS);
+}
+
+export function panWindow(window: TimeWindow, deltaS: number, spanS: number): TimeWindow {
+  return fitWindow(window.fromS + deltaS, getWindowLengthS(window), spanS);
+}
+
+export function centerWindow(window: TimeWindow, offsetS: number, spanS: number): TimeWindow {
+  const lengthS = getWindowLengthS(window);
+  return fitWindow(offsetS - lengthS / 2, lengthS, spanS);
+}
+
+export function isInWindow({ fromS, toS }: TimeWindow, offsetS: number): boolean {
+  return offsetS >= fromS && offsetS <= toS;
+}
