@@ -4,12 +4,7 @@ import { curveStep, line } from 'd3-shape';
 import { formatBandCenter } from '@/core/format/numbers';
 import type { BandLevel } from '@/core/records';
 
-import {
-  createLevelAxis,
-  getLevelDomain,
-  type LevelAxis,
-  type LevelDomain,
-} from './level-axis';
+import { createLevelAxis, getLevelDomain, type LevelAxis, type LevelDomain } from './level-axis';
 import {
   type AxisLabel,
   type ChartSize,

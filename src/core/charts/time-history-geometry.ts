@@ -1,0 +1,146 @@
+import { area, line } from 'd3-shape';
+import clamp from 'lodash/clamp';
+
+import type { ExcludedRange, MediaItem } from '@/core/records';
+
+import { createLevelAxis, getLevelDomain, type LevelAxis, type LevelDomain } from './level-axis';
+import { type AxisLabel, type ChartSize, getPlotArea, type PlotArea } from './plot-area';
+import { createTimeScale, getTimeLabels, type SiteClock, type TimeScale } from './time-axis';
+import { isInWindow, type TimeWindow } from './time-window';
+
+export const MARKER_ICON_SIZE = 14;
+
+const MARKER_ROW_HEIGHT = MARKER_ICON_SIZE + 8;
+// Keeps a 125 ms span visible in a 24 h chart.
+const MIN_SPAN_WIDTH = 2;
+
+export interface HistoryBucket extends TimeWindow {
+  minDb?: number;
+  maxDb?: number;
+  meanDb?: number;
+}
+export interface HistorySpan extends TimeWindow {
+  kind: 'pause' | 'gap' | 'overload';
+}
+export interface History {
+  buckets: HistoryBucket[];
+  spans: HistorySpan[];
+}
+
+export type ChartMarker = Pick<MediaItem, 'id' | 'type' | 'tOffsetS'>;
+
+export interface TimeHistoryInput extends ChartSize {
+  siteClock: SiteClock;
+  window: TimeWindow;
+  history: History;
+  excludedRanges?: readonly ExcludedRange[];
+  /** In timeline order. */
+  markers?: readonly ChartMarker[];
+  leqDb?: number;
+  limitDb?: number;
+  /** Fixes the axis; by default it fits history, leqDb and limitDb. */
+  levelDomain?: LevelDomain;
+}
+
+export interface SpanGeometry {
+  kind: HistorySpan['kind'] | 'excluded';
+  x: number;
+  width: number;
+}
+
+export interface MarkerGeometry extends ChartMarker {
+  x: number;
+  /** Left edge of the icon, above the plot; undefined where it would cover the previous icon. */
+  iconX: number | undefined;
+}
+
+export interface TimeHistoryGeometry {
+  plot: PlotArea;
+  levelAxis: LevelAxis;
+  timeScale: TimeScale;
+  timeLabels: AxisLabel[];
+  /** SVG path data of the minimum-maximum envelope. Stroke it too, so that single peaks show. */
+  envelopePath: string;
+  /** SVG path data of the mean level. */
+  tracePath: string;
+  spans: SpanGeometry[];
+  markers: MarkerGeometry[];
+  leqY: number | undefined;
+  limitY: number | undefined;
+}
+
+export function getHistoryDomain(
+  { buckets }: History,
+  referenceLevelsDb: readonly (number | undefined)[],
+): LevelDomain {
+  const levelsDb = buckets.flatMap(({ minDb, maxDb }) => [minDb, maxDb]);
+  return getLevelDomain([...levelsDb, ...referenceLevelsDb]);
+}
+
+function overlapsWindow(window: TimeWindow, { fromS, toS }: TimeWindow): boolean {
+  return toS > window.fromS && fromS < window.toS;
+}
+
+function layOutMarkers(
+  markers: readonly ChartMarker[],
+  { getX }: TimeScale,
+  plot: PlotArea,
+): MarkerGeometry[] {
+  let nextFreeX = -Infinity;
+  return markers.map(({ id, type, tOffsetS }) => {
+    const x = getX(tOffsetS);
+    const iconX = Math.min(x - MARKER_ICON_SIZE / 2, plot.right - MARKER_ICON_SIZE);
+    const hasRoom = iconX >= nextFreeX;
+    if (hasRoom) nextFreeX = iconX + MARKER_ICON_SIZE;
+    return { id, type, tOffsetS, x, iconX: hasRoom ? iconX : undefined };
+  });
+}
+
+export function computeTimeHistoryGeometry(input: TimeHistoryInput): TimeHistoryGeometry {
+  const { window, history, excludedRanges = [], markers = [], leqDb, limitDb, fontSize } = input;
+  const plot = getPlotArea(input, markers.length > 0 ? MARKER_ROW_HEIGHT : 0);
+  const domain = input.levelDomain ?? getHistoryDomain(history, [leqDb, limitDb]);
+  const levelAxis = createLevelAxis(domain, plot, fontSize);
+  const timeScale = createTimeScale(window, plot);
+
+  const getPlotX = (offsetS: number) => clamp(timeScale.getX(offsetS), plot.left, plot.right);
+  const getBucketX = ({ fromS, toS }: HistoryBucket) => getPlotX((fromS + toS) / 2);
+  const getY = (levelDb: number | undefined) => levelAxis.getY(levelDb ?? domain.minDb);
+  const hasData = ({ meanDb }: HistoryBucket) => meanDb !== undefined;
+  const buckets = history.buckets.filter((bucket) => overlapsWindow(window, bucket));
+
+  const createEnvelopePath = area<HistoryBucket>()
+    .defined(hasData)
+    .x(getBucketX)
+    .y0(({ minDb }) => getY(minDb))
+    .y1(({ maxDb }) => getY(maxDb))
+    .digits(1);
+  const createTracePath = line<HistoryBucket>()
+    .defined(hasData)
+    .x(getBucketX)
+    .y(({ meanDb }) => getY(meanDb))
+    .digits(1);
+
+  const excludedSpans = excludedRanges.map((range) => ({ ...range, kind: 'excluded' as const }));
+  const spans = [...excludedSpans, ...history.spans]
+    .filter((span) => overlapsWindow(window, span))
+    .map(({ kind, fromS, toS }) => {
+      const width = Math.max(MIN_SPAN_WIDTH, getPlotX(toS) - getPlotX(fromS));
+      return { kind, x: Math.min(getPlotX(fromS), plot.right - width), width };
+    });
+
+  const visibleMarkers = markers.filter(({ tOffsetS }) => isInWindow(window, tOffsetS));
+
+  return {
+    plot,
+    levelAxis,
+    timeScale,
+    timeLabels: getTimeLabels(input.siteClock, window, plot, fontSize),
+    envelopePath: createEnvelopePath(buckets) ?? '',
+    tracePath: createTracePath(buckets) ?? '',
+    spans,
+    markers: layOutMarkers(visibleMarkers, timeScale, plot),
+    leqY: leqDb === undefined ? undefined : levelAxis.getY(leqDb),
+    limitY: limitDb === undefined ? undefined : levelAxis.getY(limitDb),
+  };
+}
