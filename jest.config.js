@@ -5,6 +5,7 @@ const unitProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,dev,scripts,plugins,tests}/**/*.test.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
 
