@@ -16,7 +16,7 @@ export interface DetectorReading {
 
 /**
  * One 125 ms block. Every number is a squared sample value, with full scale at 1.
- * The meter reuses the object, so a listener copies what it keeps.
+ * The meter reuses bandMeanSquares, so a listener that keeps a block copies that array.
  */
 export interface MeterBlock {
   meanSquareA: number;
