@@ -1,15 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './common';
-import { deviceSnapshotSchema } from './device';
-
-export const calibrationFailureSchema = z.enum([
-  'clipping',
-  'wrongFrequency',
-  'unstable',
-  'offsetTooLarge',
-]);
-export type CalibrationFailure = z.infer<typeof calibrationFailureSchema>;
+import { calibrationFailureSchema, deviceSnapshotSchema } from './device';
 
 const calibrationBaseSchema = z.object({
   id: idSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { deviceClassSchema, idSchema } from './common';
+import { deviceClassSchema, idSchema, timestampSchema } from './common';
 
 export const deviceKindSchema = z.enum(['builtin', 'usbClass2', 'class1Set', 'other']);
 export type DeviceKind = z.infer<typeof deviceKindSchema>;
@@ -12,6 +12,14 @@ export const builtInSourceSchema = z.enum([
   'androidVoiceRecognition',
 ]);
 export type BuiltInSource = z.infer<typeof builtInSourceSchema>;
+
+export const calibrationFailureSchema = z.enum([
+  'clipping',
+  'wrongFrequency',
+  'unstable',
+  'offsetTooLarge',
+]);
+export type CalibrationFailure = z.infer<typeof calibrationFailureSchema>;
 
 export const deviceSchema = z.object({
   id: idSchema,
@@ -31,12 +39,16 @@ export const deviceSchema = z.object({
   builtInSource: builtInSourceSchema.optional(),
   /** The calibration in force. */
   lastCalibrationId: idSchema.optional(),
+  /** Present when the latest calibration attempt failed. */
+  failedAttempt: z.object({ failure: calibrationFailureSchema, at: timestampSchema }).optional(),
 });
 export type Device = z.infer<typeof deviceSchema>;
 
 /** The device values at the time of a calibration or measurement. */
-export const deviceSnapshotSchema = deviceSchema.omit({ lastCalibrationId: true }).extend({
-  /** dB SPL = dBFS + fullScaleDb, at nominal sensitivity and before the calibration offset. */
-  fullScaleDb: z.number(),
-});
+export const deviceSnapshotSchema = deviceSchema
+  .omit({ lastCalibrationId: true, failedAttempt: true })
+  .extend({
+    /** dB SPL = dBFS + fullScaleDb, at nominal sensitivity and before the calibration offset. 0 if unknown. */
+    fullScaleDb: z.number(),
+  });
 export type DeviceSnapshot = z.infer<typeof deviceSnapshotSchema>;

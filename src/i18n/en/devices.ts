@@ -1,1 +1,1 @@
-export const devices = {} as const;
+export const devices = { builtIn: 'Built-in microphone' } as const;
