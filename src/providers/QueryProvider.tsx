@@ -4,7 +4,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { RECORD_FORMAT_VERSION } from '@/lib/storage/record-codec';
-import type { RecordType } from '@/lib/storage/record-store';
+import { QUERY_CACHE_KEY, type RecordType } from '@/lib/storage/record-store';
 
 import { useDependencies } from './DependenciesProvider';
 
@@ -51,7 +51,7 @@ export function QueryProvider({ onMutationError, children }: QueryProviderProps)
   const { keyValueStore, records } = useDependencies();
   const [queryClient] = useState(() => createQueryClient(onMutationError));
   const [persistOptions] = useState(() => ({
-    persister: createAsyncStoragePersister({ storage: keyValueStore, key: 'query-cache' }),
+    persister: createAsyncStoragePersister({ storage: keyValueStore, key: QUERY_CACHE_KEY }),
     buster: String(RECORD_FORMAT_VERSION),
     dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
   }));

@@ -4,6 +4,7 @@ export * from './device';
 export * from './entitlement';
 export * from './measurement';
 export * from './media-item';
+export * from './pending-deletion';
 export * from './project';
 export * from './report-template';
 export * from './results';

@@ -7,6 +7,7 @@ import {
   entitlementSchema,
   measurementSchema,
   mediaItemSchema,
+  pendingDeletionSchema,
   projectSchema,
   reportTemplateSchema,
   settingsSchema,
@@ -17,7 +18,10 @@ import { RecordCollection } from './record-collection';
 import { SingletonRecord } from './singleton-record';
 import { WriteQueue } from './write-queue';
 
-export const RECORD_KEY_PREFIX = 'levelbook/';
+const RECORD_KEY_PREFIX = 'levelbook/';
+
+/** The key of the query persister's snapshot. */
+export const QUERY_CACHE_KEY = 'query-cache';
 
 export type RecordType =
   | 'project'
@@ -26,6 +30,7 @@ export type RecordType =
   | 'device'
   | 'calibration'
   | 'template'
+  | 'pendingDeletion'
   | 'settings'
   | 'entitlement';
 
@@ -33,9 +38,12 @@ export function createRecordStore(keyValueStore: KeyValueStore) {
   const writeQueue = new WriteQueue();
   const listeners = new Set<(recordType: RecordType) => void>();
 
+  function notifyListeners(recordType: RecordType): void {
+    listeners.forEach((listener) => listener(recordType));
+  }
+
   function getSharedOptions(recordType: RecordType) {
-    const onChange = () => listeners.forEach((listener) => listener(recordType));
-    return { keyValueStore, writeQueue, onChange };
+    return { keyValueStore, writeQueue, onChange: () => notifyListeners(recordType) };
   }
 
   function createCollection<T extends { id: string }>(
@@ -62,10 +70,19 @@ export function createRecordStore(keyValueStore: KeyValueStore) {
     devices: createCollection('device', deviceSchema),
     calibrations: createCollection('calibration', calibrationSchema),
     templates: createCollection('template', reportTemplateSchema),
+    pendingDeletions: createCollection('pendingDeletion', pendingDeletionSchema),
     settings: createSingleton('settings', settingsSchema, DEFAULT_SETTINGS),
     entitlement: createSingleton('entitlement', entitlementSchema, { premium: false }),
     getMediaItems: (measurementId: string) =>
       createCollection('mediaItem', mediaItemSchema, measurementId),
+    /** Removes every record of recordType, unreadable ones included. */
+    async removeAll(recordType: RecordType): Promise<void> {
+      const keys = await keyValueStore.getAllKeys();
+      const typeKeys = keys.filter((key) => key.split('/')[1] === recordType);
+      // AsyncStorage rejects an empty key list.
+      if (typeKeys.length > 0) await keyValueStore.multiRemove(typeKeys);
+      notifyListeners(recordType);
+    },
     /** Calls listener after each successful write. */
     subscribe(listener: (recordType: RecordType) => void): Unsubscribe {
       listeners.add(listener);
