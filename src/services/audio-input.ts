@@ -40,7 +40,8 @@ export interface AudioCapture {
   stop(): Promise<void>;
 }
 
-export type CaptureStartFailure = 'busy' | 'inputMismatch' | 'channelUnavailable' | 'audioError';
+export type CaptureStartFailure =
+  'busy' | 'inputMismatch' | 'channelUnavailable' | 'sampleRateTooLow' | 'audioError';
 
 export type CaptureStartResult =
   { status: 'started'; capture: AudioCapture } | { status: 'failed'; failure: CaptureStartFailure };
