@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from './common';
 
-/** Marks the record with the same id as deleted until all its files and records are removed. */
+/** Names a deleted record until the files and records that belong to it are removed. */
 export const pendingDeletionSchema = z.object({
   id: idSchema,
   target: z.enum(['measurement', 'project', 'template']),

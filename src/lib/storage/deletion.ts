@@ -41,40 +41,30 @@ async function removeMeasurement({ records, dataFiles }: Storage, measurementId:
   await records.measurements.remove(measurementId);
 }
 
-async function removeProject(storage: Storage, projectId: string) {
-  await storage.records.projects.remove(projectId);
+async function removeProjectMeasurements(storage: Storage, projectId: string) {
   for (const measurementId of await listProjectMeasurementIds(storage.records, projectId)) {
     await removeMeasurement(storage, measurementId);
   }
 }
 
-async function removeTemplate({ records, dataFiles }: Storage, templateId: string) {
-  await records.templates.remove(templateId);
+function removeTemplateFiles({ dataFiles }: Storage, templateId: string) {
   dataFiles.remove(getTemplateDirectory(templateId));
 }
 
-async function removeAllData({ records, dataFiles, cacheFiles, keyValueStore }: Storage) {
-  for (const recordType of USER_RECORD_TYPES) await records.removeAll(recordType);
-  for (const files of [dataFiles, cacheFiles]) {
-    for (const name of files.listDirectory('')) files.remove(name);
-  }
-  await keyValueStore.removeItem(QUERY_CACHE_KEY);
-}
+const TARGETS = {
+  measurement: { collection: 'measurements', removeContents: removeMeasurement },
+  project: { collection: 'projects', removeContents: removeProjectMeasurements },
+  template: { collection: 'templates', removeContents: removeTemplateFiles },
+} as const;
 
-const REMOVERS = {
-  measurement: removeMeasurement,
-  project: removeProject,
-  template: removeTemplate,
-};
-
-async function finishDeletion(storage: Storage, { id, target }: PendingDeletion): Promise<void> {
-  await REMOVERS[target](storage, id);
-  await storage.records.pendingDeletions.remove(id);
-}
-
+/** Removing the target's record commits the deletion; the mark lets a launch finish it. */
 async function runDeletion(storage: Storage, deletion: PendingDeletion): Promise<void> {
-  await storage.records.pendingDeletions.save(deletion);
-  await finishDeletion(storage, deletion);
+  const { records } = storage;
+  const { collection, removeContents } = TARGETS[deletion.target];
+  await records.pendingDeletions.save(deletion);
+  await records[collection].remove(deletion.id);
+  await removeContents(storage, deletion.id);
+  await records.pendingDeletions.remove(deletion.id);
 }
 
 export async function deleteMeasurement(storage: Storage, measurementId: string): Promise<void> {
@@ -91,17 +81,24 @@ export function deleteTemplate(storage: Storage, templateId: string): Promise<vo
   return runDeletion(storage, { id: templateId, target: 'template' });
 }
 
-/**
- * Is never resumed at launch: after a failure the user can save new work, which a resumed
- * deletion would destroy.
- */
+/** Is not resumed at launch: after a failure the user can save new work, which must survive. */
 export async function deleteAllData(storage: Storage): Promise<void> {
+  const { records, dataFiles, cacheFiles, keyValueStore } = storage;
   await assertNoneInProgress(storage);
-  await removeAllData(storage);
+  for (const recordType of USER_RECORD_TYPES) await records.removeAll(recordType);
+  for (const files of [dataFiles, cacheFiles]) {
+    for (const name of files.listDirectory('')) files.remove(name);
+  }
+  await keyValueStore.removeItem(QUERY_CACHE_KEY);
 }
 
-/** Finishes the deletions that a kill or a failed write cut short. Runs at launch. */
+/** Finishes the committed deletions that a kill or a failed write cut short. Runs at launch. */
 export async function finishPendingDeletions(storage: Storage): Promise<void> {
-  const deletions = await storage.records.pendingDeletions.list();
-  for (const deletion of deletions.records) await finishDeletion(storage, deletion);
+  const { records } = storage;
+  for (const { id, target } of (await records.pendingDeletions.list()).records) {
+    const { collection, removeContents } = TARGETS[target];
+    const isCommitted = !(await records[collection].listIds()).includes(id);
+    if (isCommitted) await removeContents(storage, id);
+    await records.pendingDeletions.remove(id);
+  }
 }
