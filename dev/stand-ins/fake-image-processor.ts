@@ -1,4 +1,5 @@
-import { Buffer } from 'node:buffer';
+import { fromByteArray } from 'base64-js';
+import { strToU8 } from 'fflate';
 
 import type { ImageProcessor, ResizeOptions } from '@/services';
 
@@ -9,7 +10,7 @@ const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
 
 /** Returns bytes that the fake image processor accepts; label tells two images apart. */
 export function createImageBytes(label = 'image'): Uint8Array {
-  return Uint8Array.from([...JPEG_SIGNATURE, ...Buffer.from(label)]);
+  return Uint8Array.from([...JPEG_SIGNATURE, ...strToU8(label)]);
 }
 
 export interface FakeImageProcessor extends ImageProcessor {
@@ -35,7 +36,7 @@ export function createFakeImageProcessor(volume: MemoryVolume): FakeImageProcess
     resizeToFile: async (sourceUri, options) =>
       volume.createTemporaryFile(`resized.${options.format}`, readImage(sourceUri, options)),
     async resizeToDataUri(sourceUri, options) {
-      const base64 = Buffer.from(readImage(sourceUri, options)).toString('base64');
+      const base64 = fromByteArray(readImage(sourceUri, options));
       return `data:image/${options.format};base64,${base64}`;
     },
   };
