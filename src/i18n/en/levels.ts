@@ -1,1 +1,21 @@
-export const levels = {} as const;
+export const levels = {
+  decibelSymbol: 'dB',
+  deviceClass: { 1: 'Class 1', 2: 'Class 2', indicative: 'Indicative' },
+  timeWeighting: { F: 'Fast', S: 'Slow', I: 'Impulse' },
+  spoken: {
+    eq: '{{freqWeighting}}-weighted equivalent level',
+    current: '{{freqWeighting}}-weighted {{timeWeighting}} level',
+    max: '{{freqWeighting}}-weighted {{timeWeighting}} maximum level',
+    min: '{{freqWeighting}}-weighted {{timeWeighting}} minimum level',
+    percentile: 'Level exceeded {{percent}} percent of the time',
+    Cpeak: 'C-weighted peak level',
+    AE: 'A-weighted sound exposure level',
+    day: 'Day level',
+    evening: 'Evening level',
+    night: 'Night level',
+    den: 'Day-evening-night level',
+    value: '{{name}}, {{level}} decibels',
+    lowerBound: '{{name}}, at least {{level}} decibels',
+    noData: '{{name}}, no data',
+  },
+} as const;

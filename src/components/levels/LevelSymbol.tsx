@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import type { LevelSubscript } from '@/core/format/level-symbols';
+import { getSpokenLevelName } from '@/i18n/spoken-levels';
+import { type ColorName, type TextVariant, typography } from '@/theme';
+
+const SUBSCRIPT_SCALE = 0.75;
+const MIN_SUBSCRIPT_FONT_SIZE = 10;
+const SUBSCRIPT_DROP_EM = 0.22;
+
+interface LevelSymbolProps {
+  subscript: LevelSubscript;
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+/** An L with its subscript, spoken in full. Place it in a Row, not inside a Text. */
+export function LevelSymbol({
+  subscript,
+  variant = 'captionStrong',
+  color = 'textMuted',
+}: LevelSymbolProps) {
+  const { fontSize } = typography[variant];
+  const subscriptStyle = {
+    fontSize: Math.max(fontSize * SUBSCRIPT_SCALE, MIN_SUBSCRIPT_FONT_SIZE),
+    top: fontSize * SUBSCRIPT_DROP_EM,
+  };
+  return (
+    <View accessible role="img" aria-label={getSpokenLevelName(subscript)} style={styles.symbol}>
+      <Text variant={variant} color={color}>
+        L
+      </Text>
+      <Text variant={variant} color={color} style={subscriptStyle}>
+        {subscript}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ symbol: { flexDirection: 'row', alignItems: 'baseline' } });

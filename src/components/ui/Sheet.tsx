@@ -1,0 +1,135 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, ThemeProvider, useScheme } from '@/providers/ThemeProvider';
+import { radii, sizes, spacing } from '@/theme';
+
+import { DiscardDialog } from './ConfirmDialog';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** Makes a dismissal by the user ask before discarding. */
+  isDirty?: boolean;
+  onClose(): void;
+  /** Rendered in a portal at the root, so route hooks and screen contexts do not reach it. */
+  children: ReactNode;
+}
+
+/** A bottom sheet that fits its content and follows the keyboard. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, { pointerEvents: 'box-none' }]}>
+      {children}
+    </View>
+  );
+}
+
+function OpenSheet({ title, isDirty = false, onClose, children }: Omit<SheetProps, 'isOpen'>) {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const requestClose = () => (isDirty ? setIsConfirming(true) : onClose());
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      subscription.remove();
+      Keyboard.dismiss();
+    };
+  }, []);
+
+  return (
+    <>
+      <BottomSheetModal
+        ref={modalRef}
+        accessible={false}
+        stackBehavior="push"
+        topInset={insets.top + spacing.sm}
+        enablePanDownToClose={!isDirty}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        // An edge-to-edge Android window does not resize for the keyboard.
+        android_keyboardInputMode="adjustPan"
+        // The library also reports the dismissal that follows unmounting, when the ref is null.
+        onDismiss={() => modalRef.current && onClose()}
+        containerComponent={SheetContainer}
+        backdropComponent={(backdropProps) => (
+          <BottomSheetBackdrop
+            {...backdropProps}
+            accessible={false}
+            appearsOnIndex={0}
+            disappearsOnIndex={-1}
+            pressBehavior={0}
+            onPress={requestClose}
+          />
+        )}
+        style={{ marginHorizontal: Math.max((width - sizes.narrowContent) / 2, 0) }}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <ThemeProvider scheme={scheme}>
+            <View
+              onAccessibilityEscape={requestClose}
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            >
+              <Row justify="space-between" style={styles.header}>
+                <Text role="heading" variant="heading" numberOfLines={2}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  color="textMuted"
+                  label={t('common.close')}
+                  onPress={requestClose}
+                />
+              </Row>
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </ThemeProvider>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+      <DiscardDialog
+        isOpen={isConfirming}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { borderRadius: radii.sheet, backgroundColor: colors.card },
+  handle: { width: 36, backgroundColor: colors.neutralSolid },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+  header: { marginRight: -spacing.md, marginBottom: -spacing.sm },
+}));
