@@ -1,12 +1,43 @@
 const ESM_PACKAGES = ['uuid', 'd3-.*', 'internmap'];
+const NATIVE_PACKAGES = [
+  '@?react-native.*',
+  '@?expo.*',
+  '@gorhom',
+  '@shopify',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+function getUntransformedPattern(transformedPackages) {
+  return `/node_modules/(?!(${transformedPackages.join('|')})/)`;
+}
 
 const unitProject = {
   displayName: 'unit',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,dev,scripts,plugins,tests}/**/*.test.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper,
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
-  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [getUntransformedPattern(ESM_PACKAGES)],
 };
 
-module.exports = { projects: [unitProject] };
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/screen-setup.ts'],
+    moduleNameMapper,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      getUntransformedPattern([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [unitProject, createScreenProject('ios'), createScreenProject('android')],
+};

@@ -60,7 +60,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator size="small" color={colors[color]} />}
       {!isBusy && icon && <Icon icon={icon} size={isSmall ? 16 : 20} color={color} />}
-      <Text variant={isSmall ? 'bodyStrong' : 'rowTitle'} color={color} align="center" maxFontSizeMultiplier={maxFontScale}>
+      <Text
+        variant={isSmall ? 'bodyStrong' : 'rowTitle'}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
       {isLocked && <Icon icon={Lock} size={14} color={color} />}

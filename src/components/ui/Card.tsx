@@ -13,7 +13,14 @@ interface CardProps extends Omit<ViewProps, 'hitSlop'> {
   onPress?(): unknown;
 }
 
-export function Card({ stripeTone, isPadded = true, onPress, style, children, ...props }: CardProps) {
+export function Card({
+  stripeTone,
+  isPadded = true,
+  onPress,
+  style,
+  children,
+  ...props
+}: CardProps) {
   const colors = useColors();
   const styles = useStyles();
   const cardStyle = [styles.card, isPadded && styles.padded, stripeTone && styles.striped, style];

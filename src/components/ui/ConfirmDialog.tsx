@@ -54,7 +54,12 @@ export function ConfirmDialog({
     >
       <View style={styles.scrim}>
         <Pressable aria-hidden onPress={handleCancel} style={StyleSheet.absoluteFill} />
-        <View role="alertdialog" aria-modal onAccessibilityEscape={handleCancel} style={styles.card}>
+        <View
+          role="alertdialog"
+          aria-modal
+          onAccessibilityEscape={handleCancel}
+          style={styles.card}
+        >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={44} />}
             <Text role="heading" variant="heading">
@@ -88,7 +93,9 @@ export function ConfirmDialog({
 }
 
 /** Asks before unsaved input is lost. */
-export function DiscardDialog(props: Pick<ConfirmDialogProps, 'isOpen' | 'onConfirm' | 'onCancel'>) {
+export function DiscardDialog(
+  props: Pick<ConfirmDialogProps, 'isOpen' | 'onConfirm' | 'onCancel'>,
+) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog

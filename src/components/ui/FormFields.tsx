@@ -6,8 +6,10 @@ import { TextField, type TextFieldProps } from './TextField';
 // The iPhone's decimal pad has no minus key.
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Omit<TextFieldProps, 'value' | 'error' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'error' | 'ref'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

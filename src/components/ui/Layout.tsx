@@ -1,5 +1,11 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { useIsWide } from '@/hooks/useIsWide';
 import { useColors } from '@/providers/ThemeProvider';

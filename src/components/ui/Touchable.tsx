@@ -11,8 +11,10 @@ const PRESSED_SCALE_DROP = 0.02;
 const PRESSED_OPACITY_DROP = 0.25;
 const DISABLED_OPACITY = 0.45;
 
-export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'disabled'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress' | 'disabled'
+> {
   onPress?(): unknown;
   isDisabled?: boolean;
   /** Accepts every tap, for steppers and toggles. By default a double tap counts once. */

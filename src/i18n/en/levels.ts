@@ -1,6 +1,6 @@
 export const levels = {
   decibelSymbol: 'dB',
-  deviceClass: { 1: 'Class 1', 2: 'Class 2', indicative: 'Indicative' },
+  deviceClass: { '1': 'Class 1', '2': 'Class 2', indicative: 'Indicative' },
   timeWeighting: { F: 'Fast', S: 'Slow', I: 'Impulse' },
   spoken: {
     eq: '{{freqWeighting}}-weighted equivalent level',
