@@ -1,0 +1,10 @@
+export { type Interval, INTERVAL_LENGTHS_MIN, type IntervalLengthMin } from './intervals';
+export {
+  PERIOD_NAMES,
+  type PeriodLevel,
+  type PeriodLevels,
+  type PeriodName,
+  PERIODS,
+} from './period-levels';
+export * from './source-assessment';
+export { findTones } from './tones';

@@ -1,0 +1,22 @@
+import type { Measurement } from '@/core/records';
+
+import { createTestServices } from '../../dev/stand-ins';
+import { type SyntheticSamples, writeSyntheticSamples } from '../../dev/synthetic-samples';
+import { buildMeasurement } from './record-builders';
+
+/** Returns new services that hold the sample files of a measurement, but not its record. */
+export function setUpSamples(samples: SyntheticSamples, overrides: Partial<Measurement> = {}) {
+  const services = createTestServices();
+  const measurement = buildMeasurement(overrides);
+  writeSyntheticSamples(services.dataFiles, measurement, samples);
+  return { services, measurement };
+}
+
+/** Returns a level from 35 to 85 dB that varies from block to block and depends only on offsetS. */
+export function getVaryingLevelDb(offsetS: number): number {
+  return 60 + 15 * Math.sin(offsetS / 37) + 10 * Math.sin(offsetS * 2.3);
+}
+
+export function isWithin(offsetS: number, fromS: number, toS: number): boolean {
+  return offsetS >= fromS && offsetS < toS;
+}
