@@ -19,6 +19,11 @@ export interface WeightingFilter {
   process(input: Float32Array, outputZ: Float64Array): WeightedBlock;
 }
 
+/** Returns the state after a constant input, so that a DC offset does not enter as a step. */
+function createSteadyState(dcOffset: number): number[] {
+  return [dcOffset, dcOffset, 0, 0, 0, 0, 0];
+}
+
 export function createWeightingFilter(sampleRate: number): WeightingFilter {
   const design = designWeighting(sampleRate);
   const stepsA = new Float64Array(STEPS_PER_BLOCK);
@@ -30,13 +35,13 @@ export function createWeightingFilter(sampleRate: number): WeightingFilter {
   let state: number[] | undefined;
 
   function process(input: Float32Array, outputZ: Float64Array): WeightedBlock {
-    // Starting from the first block's mean keeps a DC offset from entering as a step.
-    state ??= [mean(input), 0, 0, 0, 0, 0, 0, 0, 0, 0];
+    state ??= createSteadyState(mean(input));
 
-    // Hermes interprets, and local variables are 3-5 times as fast as properties.
+    // Transposed direct form II. On Hermes, local variables are 3-5 times as fast as properties.
     const { dcPole, pole1, pole2, pole3, pole4, b1, b2 } = design;
-    let [raw, z, highPass1, highPass2, lowPass1, lowPass2, delayedLowPass2, c, highPass3, a] =
-      state;
+    const a1 = -2 * pole4;
+    const a2 = pole4 * pole4;
+    let [stateZ, state1a, state1b, state2, state3, state4a, state4b] = state;
     let peakSquareRaw = 0;
     let peakSquareC = 0;
     let index = 0;
@@ -49,25 +54,23 @@ export function createWeightingFilter(sampleRate: number): WeightingFilter {
 
       for (; index < endIndex; index++) {
         const sample = input[index];
-        const difference = sample - raw;
-        raw = sample;
-        z = difference + dcPole * z;
+
+        const z = sample - stateZ;
+        stateZ = sample - dcPole * z;
         outputZ[index] = z;
 
-        const nextHighPass1 = difference + pole1 * highPass1;
-        highPass2 = nextHighPass1 - highPass1 + pole1 * highPass2;
-        highPass1 = nextHighPass1;
+        const highPass1a = sample - state1a;
+        state1a = sample - pole1 * highPass1a;
+        const highPass1b = highPass1a - state1b;
+        state1b = highPass1a - pole1 * highPass1b;
+        const c = highPass1b + state4a;
+        state4a = b1 * highPass1b - a1 * c + state4b;
+        state4b = b2 * highPass1b - a2 * c;
 
-        const feedforward = b1 * lowPass2 + b2 * delayedLowPass2;
-        delayedLowPass2 = lowPass2;
-        lowPass1 = highPass2 + pole4 * lowPass1;
-        lowPass2 = lowPass1 + pole4 * lowPass2;
-        const nextC = lowPass2 + feedforward;
-
-        const nextHighPass3 = nextC - c + pole2 * highPass3;
-        a = nextHighPass3 - highPass3 + pole3 * a;
-        highPass3 = nextHighPass3;
-        c = nextC;
+        const highPass2 = c - state2;
+        state2 = c - pole2 * highPass2;
+        const a = highPass2 - state3;
+        state3 = highPass2 - pole3 * a;
 
         const squareRaw = sample * sample;
         const squareC = c * c;
@@ -83,8 +86,7 @@ export function createWeightingFilter(sampleRate: number): WeightingFilter {
       stepsZ[step] = (energyZ * design.powerGainZ) / framesPerStep;
     }
 
-    state = [raw, z, highPass1, highPass2, lowPass1, lowPass2, delayedLowPass2, c, highPass3, a];
-    state = state.map(flushToZero);
+    state = [stateZ, state1a, state1b, state2, state3, state4a, state4b].map(flushToZero);
     return { stepMeanSquares, peakSquareC: peakSquareC * design.powerGainC, peakSquareRaw };
   }
 
