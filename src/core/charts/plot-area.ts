@@ -13,6 +13,8 @@ export interface PlotArea {
   bottom: number;
   width: number;
   height: number;
+  /** Size of the axis labels around the area. */
+  fontSize: number;
 }
 
 /** A label on the horizontal axis; anchor is an SVG text-anchor. */
@@ -34,7 +36,7 @@ export function getPlotArea(size: ChartSize, headerHeight = 0): PlotArea {
   const top = Math.max(headerHeight, Math.round(fontSize * 0.7));
   const right = Math.max(left + 1, size.width - 1);
   const bottom = Math.max(top + 1, size.height - Math.round(fontSize * 1.8));
-  return { left, right, top, bottom, width: right - left, height: bottom - top };
+  return { left, right, top, bottom, width: right - left, height: bottom - top, fontSize };
 }
 
 export function estimateLabelWidth(characterCount: number, fontSize = AXIS_FONT_SIZE): number {

@@ -31,14 +31,14 @@ export function createTimeScale(window: TimeWindow, plot: PlotArea): TimeScale {
   return { getX: scale, getOffsetS: scale.copy().clamp(true).invert };
 }
 
-function getLabelWidth(stepS: number, fontSize?: number): number {
+function getLabelWidth(stepS: number, fontSize: number): number {
   return estimateLabelWidth(stepS < MINUTE_S ? 'HH:mm:ss'.length : 'HH:mm'.length, fontSize);
 }
 
-function chooseStepS(window: TimeWindow, plot: PlotArea, fontSize?: number): number {
+function chooseStepS(window: TimeWindow, plot: PlotArea): number {
   const secondsPerPoint = getWindowLengthS(window) / plot.width;
   const getMinStepS = (stepS: number) =>
-    getLabelWidth(stepS, fontSize) * TICK_SPACING_RATIO * secondsPerPoint;
+    getLabelWidth(stepS, plot.fontSize) * TICK_SPACING_RATIO * secondsPerPoint;
   return (
     TICK_STEPS_S.find((stepS) => stepS >= getMinStepS(stepS)) ??
     Math.ceil(getMinStepS(DAY_S) / DAY_S) * DAY_S
@@ -50,17 +50,16 @@ export function getTimeLabels(
   siteClock: SiteClock,
   window: TimeWindow,
   plot: PlotArea,
-  fontSize?: number,
 ): AxisLabel[] {
   const { timeZone } = siteClock;
-  const stepS = chooseStepS(window, plot, fontSize);
+  const stepS = chooseStepS(window, plot);
   const stepMs = stepS * 1000;
   const style = stepS >= DAY_S ? 'dayMonth' : stepS >= MINUTE_S ? 'minute' : 'second';
   const fromMs = getInstantMs(siteClock, window.fromS);
   const toMs = getInstantMs(siteClock, window.toS);
   const utcOffsetMs = getUtcOffsetMs(fromMs, timeZone);
   const firstTickMs = Math.ceil((fromMs + utcOffsetMs) / stepMs) * stepMs - utcOffsetMs;
-  const halfWidth = getLabelWidth(stepS, fontSize) / 2;
+  const halfWidth = getLabelWidth(stepS, plot.fontSize) / 2;
   const getX = scaleLinear([fromMs, toMs], [plot.left, plot.right]);
 
   if (firstTickMs > toMs) {

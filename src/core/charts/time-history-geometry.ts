@@ -1,5 +1,7 @@
 import { area, line } from 'd3-shape';
 import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import round from 'lodash/round';
 
 import type { ExcludedRange, MediaItem } from '@/core/records';
 
@@ -13,17 +15,18 @@ export const MARKER_ICON_SIZE = 14;
 const MARKER_ROW_HEIGHT = MARKER_ICON_SIZE + 8;
 // Keeps a 125 ms span visible in a 24 h chart.
 const MIN_SPAN_WIDTH = 2;
+const HATCH_SPACING = 7;
 
-export interface HistoryBucket extends TimeWindow {
+export interface HistoryPoint extends TimeWindow {
   minDb?: number;
   maxDb?: number;
-  meanDb?: number;
+  levelDb?: number;
 }
 export interface HistorySpan extends TimeWindow {
-  kind: 'pause' | 'gap' | 'overload';
+  kind: 'paused' | 'gap' | 'overload';
 }
 export interface History {
-  buckets: HistoryBucket[];
+  points: HistoryPoint[];
   spans: HistorySpan[];
 }
 
@@ -70,11 +73,27 @@ export interface TimeHistoryGeometry {
 }
 
 export function getHistoryDomain(
-  { buckets }: History,
+  { points }: History,
   referenceLevelsDb: readonly (number | undefined)[],
 ): LevelDomain {
-  const levelsDb = buckets.flatMap(({ minDb, maxDb }) => [minDb, maxDb]);
+  const levelsDb = points.flatMap(({ minDb, maxDb }) => [minDb, maxDb]);
   return getLevelDomain([...levelsDb, ...referenceLevelsDb]);
+}
+
+/** Returns SVG path data of diagonal lines that fill a span; a pattern would print as a bitmap. */
+export function getHatchPath(
+  { x, width }: Pick<SpanGeometry, 'x' | 'width'>,
+  { top, bottom }: Pick<PlotArea, 'top' | 'bottom'>,
+): string {
+  // Each line holds the points whose x + y equals its intercept.
+  const firstIntercept = Math.ceil((x + top) / HATCH_SPACING) * HATCH_SPACING;
+  const lines = range(firstIntercept, x + width + bottom, HATCH_SPACING).map((intercept) => {
+    const formatPoint = (pointX: number) => `${round(pointX, 1)},${round(intercept - pointX, 1)}`;
+    const startX = Math.max(x, intercept - bottom);
+    const endX = Math.min(x + width, intercept - top);
+    return `M${formatPoint(startX)}L${formatPoint(endX)}`;
+  });
+  return lines.join('');
 }
 
 function overlapsWindow(window: TimeWindow, { fromS, toS }: TimeWindow): boolean {
@@ -104,24 +123,24 @@ export function computeTimeHistoryGeometry(input: TimeHistoryInput): TimeHistory
   const timeScale = createTimeScale(window, plot);
 
   const getPlotX = (offsetS: number) => clamp(timeScale.getX(offsetS), plot.left, plot.right);
-  const getBucketX = ({ fromS, toS }: HistoryBucket) => getPlotX((fromS + toS) / 2);
+  const getPointX = ({ fromS, toS }: HistoryPoint) => getPlotX((fromS + toS) / 2);
   const getY = (levelDb: number | undefined) => levelAxis.getY(levelDb ?? domain.minDb);
-  const hasData = ({ meanDb }: HistoryBucket) => meanDb !== undefined;
-  const buckets = history.buckets.filter((bucket) => overlapsWindow(window, bucket));
+  const hasData = ({ levelDb }: HistoryPoint) => levelDb !== undefined;
+  const points = history.points.filter((point) => overlapsWindow(window, point));
 
-  const createEnvelopePath = area<HistoryBucket>()
+  const createEnvelopePath = area<HistoryPoint>()
     .defined(hasData)
-    .x(getBucketX)
+    .x(getPointX)
     .y0(({ minDb }) => getY(minDb))
     .y1(({ maxDb }) => getY(maxDb))
     .digits(1);
-  const createTracePath = line<HistoryBucket>()
+  const createTracePath = line<HistoryPoint>()
     .defined(hasData)
-    .x(getBucketX)
-    .y(({ meanDb }) => getY(meanDb))
+    .x(getPointX)
+    .y(({ levelDb }) => getY(levelDb))
     .digits(1);
 
-  const excludedSpans = excludedRanges.map((range) => ({ ...range, kind: 'excluded' as const }));
+  const excludedSpans = excludedRanges.map((span) => ({ ...span, kind: 'excluded' as const }));
   const spans = [...excludedSpans, ...history.spans]
     .filter((span) => overlapsWindow(window, span))
     .map(({ kind, fromS, toS }) => {
@@ -135,9 +154,9 @@ export function computeTimeHistoryGeometry(input: TimeHistoryInput): TimeHistory
     plot,
     levelAxis,
     timeScale,
-    timeLabels: getTimeLabels(input.siteClock, window, plot, fontSize),
-    envelopePath: createEnvelopePath(buckets) ?? '',
-    tracePath: createTracePath(buckets) ?? '',
+    timeLabels: getTimeLabels(input.siteClock, window, plot),
+    envelopePath: createEnvelopePath(points) ?? '',
+    tracePath: createTracePath(points) ?? '',
     spans,
     markers: layOutMarkers(visibleMarkers, timeScale, plot),
     leqY: leqDb === undefined ? undefined : levelAxis.getY(leqDb),

@@ -1,1 +1,33 @@
-export const charts = {} as const;
+export const charts = {
+  bands: {
+    summary: 'Third-octave band chart. Highest band {{frequency}} hertz, {{level}} decibels.',
+    tones: 'Prominent tones at {{frequencies}} hertz.',
+    empty: 'Third-octave band chart. No data.',
+  },
+  history: {
+    summary: 'Time history from {{from}} to {{to}}, between {{min}} and {{max}} decibels.',
+    empty: 'Time history from {{from}} to {{to}}. No data.',
+    cursor: '{{time}}, {{level}}',
+    loading: 'Reading the time history',
+    unavailable: 'Time history not available',
+  },
+  sampleFile: {
+    missing: 'The level recording is missing from this phone. The saved results are unchanged.',
+    foreign: 'The level recording is damaged. The saved results are unchanged.',
+    newerFormat: 'The level recording was made by a newer version of Levelbook. Update the app.',
+  },
+  legend: {
+    excluded: 'Excluded',
+    paused: 'Paused',
+    gap: 'No signal',
+    overload: 'Overload',
+    limit: 'Limit',
+  },
+  tones_one: 'Prominent tone at {{frequencies}} Hz',
+  tones_other: 'Prominent tones at {{frequencies}} Hz',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  earlier: 'Show earlier',
+  later: 'Show later',
+  showAll: 'Show all',
+} as const;

@@ -1,0 +1,75 @@
+import maxBy from 'lodash/maxBy';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { type BandChartInput, computeBandGeometry } from '@/core/charts/band-geometry';
+import type { ChartSize } from '@/core/charts/plot-area';
+import { formatLevel } from '@/core/format/numbers';
+import { useChartSize } from '@/hooks/useChartSize';
+import { useColors } from '@/providers/ThemeProvider';
+
+import { AxisLabels, LevelGrid } from './Axes';
+
+const BAR_RADIUS = 2;
+
+interface BandChartProps extends Omit<BandChartInput, keyof ChartSize> {
+  /** Without it the chart takes the free space of its parent. */
+  height?: number;
+}
+
+export function BandChart({ height, ...spectrum }: BandChartProps) {
+  const { t } = useTranslation();
+  const { size, onLayout } = useChartSize();
+  const { bands, tonesHz = [] } = spectrum;
+
+  const highestBand = maxBy(bands, 'leq');
+  const levelSummary = highestBand
+    ? t('charts.bands.summary', {
+        frequency: highestBand.centerHz,
+        level: formatLevel(highestBand.leq),
+      })
+    : t('charts.bands.empty');
+  const summary =
+    tonesHz.length > 0
+      ? `${levelSummary} ${t('charts.bands.tones', { frequencies: tonesHz.join(', ') })}`
+      : levelSummary;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={onLayout}
+      style={height === undefined ? styles.flexible : { height }}
+    >
+      {size && <BandPlot {...size} {...spectrum} />}
+    </View>
+  );
+}
+
+function BandPlot(input: BandChartInput) {
+  const colors = useColors();
+  const { plot, levelAxis, frequencyLabels, bars, comparisonPath } = computeBandGeometry(input);
+  return (
+    <>
+      <LevelGrid plot={plot} ticks={levelAxis.ticks} />
+      <Svg width={input.width} height={input.height} style={StyleSheet.absoluteFill}>
+        {bars.map(({ centerHz, isTone, ...frame }) => (
+          <Rect
+            key={centerHz}
+            {...frame}
+            rx={BAR_RADIUS}
+            fill={isTone ? colors.warningSolid : colors.chartTrace}
+          />
+        ))}
+        {comparisonPath !== '' && (
+          <Path d={comparisonPath} fill="none" stroke={colors.text} strokeWidth={1.5} />
+        )}
+      </Svg>
+      <AxisLabels plot={plot} labels={frequencyLabels} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ flexible: { flex: 1 } });
