@@ -9,6 +9,7 @@ import type { Services } from '@/services';
 
 import { DependenciesProvider } from './DependenciesProvider';
 import { QueryProvider } from './QueryProvider';
+import { RecorderProvider } from './RecorderProvider';
 import { ThemeProvider } from './ThemeProvider';
 import { useLaunchTasks } from './useLaunchTasks';
 
@@ -30,7 +31,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
       <I18nextProvider i18n={i18n}>
         <ThemeProvider>
           <DependenciesProvider value={dependencies}>
-            <QueryProvider onMutationError={showErrorToast}>{children}</QueryProvider>
+            <QueryProvider onMutationError={showErrorToast}><RecorderProvider onError={showErrorToast}>{children}</RecorderProvider></QueryProvider>
           </DependenciesProvider>
         </ThemeProvider>
       </I18nextProvider>

@@ -1,1 +1,4 @@
-export const live = {} as const;
+export const live = {
+  notificationTitle: 'Measuring: {{name}}',
+  exclusion: { reason: 'Excluded on site' },
+} as const;

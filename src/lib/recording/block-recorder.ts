@@ -1,0 +1,122 @@
+import { BLOCK_DURATION_S, BLOCKS_PER_SECOND, type MeterBlock } from '@/core/dsp/meter-block';
+import { RunningLevels } from '@/core/levels';
+import type { ExcludedRange, InterruptionCause, Measurement } from '@/core/records';
+import { encodeRecord, GAP_RECORD, type SampleRecord } from '@/core/sample-file';
+import type { Dependencies } from '@/lib/dependencies';
+import { createSampleWriter, type SampleWriter } from '@/lib/samples';
+
+import { getDurationLimitS } from './duration-limit';
+import { type LiveValues, RecentRecords } from './live-values';
+
+const FLUSH_INTERVAL_BLOCK_COUNT = BLOCKS_PER_SECOND / 2;
+const MAX_SILENT_BLOCK_COUNT = 2 * BLOCKS_PER_SECOND;
+
+export interface RecordingEnd {
+  /** Absent for a normal stop. */
+  cause?: InterruptionCause;
+}
+
+/** Stores meter blocks. The block count is the only clock, because timers can be frozen. */
+export class BlockRecorder {
+  isPaused = false;
+  /** Set once; later blocks are ignored. */
+  end?: RecordingEnd;
+  /** The offset at which the latest block outside a pause ends. */
+  lastMeasuredS = 0;
+
+  private writer?: SampleWriter;
+  private readonly levels;
+  private readonly recentRecords = new RecentRecords();
+  private readonly durationLimitS;
+  private delayBlockCount;
+  private silentBlockCount = 0;
+  private unflushedBlockCount = 0;
+
+  constructor(
+    private readonly dependencies: Pick<Dependencies, 'dataFiles'>,
+    private readonly measurement: Measurement,
+    private readonly levelOffsetDb: number,
+  ) {
+    this.levels = new RunningLevels(measurement);
+    this.durationLimitS = getDurationLimitS(measurement) ?? Infinity;
+    this.delayBlockCount = (measurement.startDelayS ?? 0) * BLOCKS_PER_SECOND;
+  }
+
+  get spanS(): number {
+    return this.levels.spanS;
+  }
+
+  get remainingDelayS(): number {
+    return this.delayBlockCount * BLOCK_DURATION_S;
+  }
+
+  get currentDb(): number | undefined {
+    return this.recentRecords.getCurrentDb();
+  }
+
+  addBlock(block: MeterBlock): void {
+    this.addRecord(
+      block.isSilent ? GAP_RECORD : encodeRecord(block, this.levelOffsetDb, this.isPaused),
+    );
+    this.silentBlockCount = block.isSilent ? this.silentBlockCount + 1 : 0;
+    if (this.silentBlockCount >= MAX_SILENT_BLOCK_COUNT) this.close('silenced');
+  }
+
+  addGap(durationS: number): void {
+    const blockCount = Math.round(durationS * BLOCKS_PER_SECOND);
+    for (let index = 0; index < blockCount; index++) this.addRecord(GAP_RECORD);
+  }
+
+  /** Applies ranges to the running values; returns false when they start too far back. */
+  setExcludedRanges(ranges: ExcludedRange[]): boolean {
+    return this.levels.setExcludedRanges(ranges);
+  }
+
+  getLiveValues(): LiveValues {
+    const { spanS, durationS, overloadCount } = this.levels;
+    return {
+      spanS,
+      durationS,
+      overloadCount,
+      levels: this.levels.getLevels(),
+      recentBlocks: this.recentRecords.getBlocks(),
+      spectrum: this.recentRecords.getSpectrum(),
+    };
+  }
+
+  /** A failure ends the recording as 'writeFailed'. */
+  flush(): void {
+    this.unflushedBlockCount = 0;
+    this.write((writer) => writer.flush());
+  }
+
+  /** Writes the buffered records and returns the first reason for which the recording ended. */
+  close(cause?: InterruptionCause): RecordingEnd {
+    this.flush();
+    return (this.end ??= { cause });
+  }
+
+  private addRecord(record: SampleRecord): void {
+    if (this.end) return;
+    if (this.delayBlockCount > 0) {
+      this.delayBlockCount -= 1;
+      return;
+    }
+    this.write((writer) => writer.append(record));
+    this.levels.add(record);
+    this.recentRecords.add(record);
+    if (!this.isPaused) this.lastMeasuredS = this.spanS;
+
+    if (++this.unflushedBlockCount >= FLUSH_INTERVAL_BLOCK_COUNT) this.flush();
+    if (this.levels.durationS >= this.durationLimitS) this.close();
+  }
+
+  private write(operation: (writer: SampleWriter) => void): void {
+    if (this.end) return;
+    try {
+      operation((this.writer ??= createSampleWriter(this.dependencies, this.measurement)));
+    } catch {
+      this.end = { cause: 'writeFailed' };
+    }
+  }
+}

@@ -1,0 +1,75 @@
+import meanBy from 'lodash/meanBy';
+
+import { BAND_CENTERS_HZ, BLOCK_DURATION_S, BLOCKS_PER_SECOND } from '@/core/dsp/meter-block';
+import { type RunningLevels, toEnergy, toLevelDb } from '@/core/levels';
+import type { BandLevel } from '@/core/records';
+import {
+  getLevelDb,
+  hasFlag,
+  RecordField,
+  RecordFlag,
+  type SampleRecord,
+} from '@/core/sample-file';
+
+export const LIVE_UPDATE_INTERVAL_S = 0.5;
+export const LIVE_HISTORY_S = 60;
+
+// The extra seconds scroll out of the graph between two updates.
+const RECENT_BLOCK_COUNT = (LIVE_HISTORY_S + 2) * BLOCKS_PER_SECOND;
+const SPECTRUM_BLOCK_COUNT = 2 * BLOCKS_PER_SECOND;
+
+export interface LiveBlock {
+  toS: number;
+  /** The selected weighting's level; undefined in a gap. */
+  levelDb: number | undefined;
+  isPaused: boolean;
+  isOverloaded: boolean;
+}
+
+export interface LiveValues {
+  spanS: number;
+  durationS: number;
+  overloadCount: number;
+  levels: ReturnType<RunningLevels['getLevels']>;
+  /** Oldest first. */
+  recentBlocks: LiveBlock[];
+  /** Unweighted Leq of the last 2 s. */
+  spectrum: BandLevel[];
+}
+
+/** Keeps the last minute of records for display. */
+export class RecentRecords {
+  private readonly blocks: LiveBlock[] = [];
+  private readonly spectrumRecords: SampleRecord[] = [];
+  private recordCount = 0;
+
+  add(record: SampleRecord): void {
+    this.recordCount += 1;
+    this.blocks.push({
+      toS: this.recordCount * BLOCK_DURATION_S,
+      levelDb: getLevelDb(record, 0, RecordField.selected),
+      isPaused: hasFlag(record, 0, RecordFlag.paused),
+      isOverloaded: hasFlag(record, 0, RecordFlag.overload),
+    });
+    if (this.blocks.length > RECENT_BLOCK_COUNT) this.blocks.shift();
+    this.spectrumRecords.push(record);
+    if (this.spectrumRecords.length > SPECTRUM_BLOCK_COUNT) this.spectrumRecords.shift();
+  }
+
+  getCurrentDb(): number | undefined {
+    return this.blocks[this.blocks.length - 1]?.levelDb;
+  }
+
+  getBlocks(): LiveBlock[] {
+    return this.blocks.slice();
+  }
+
+  getSpectrum(): BandLevel[] {
+    return BAND_CENTERS_HZ.map((centerHz, bandIndex) => {
+      const levelsDb = this.spectrumRecords
+        .map((record) => getLevelDb(record, 0, RecordField.firstBand + bandIndex))
+        .filter((levelDb) => levelDb !== undefined);
+      return { centerHz, leq: levelsDb.length ? toLevelDb(meanBy(levelsDb, toEnergy)) : undefined };
+    });
+  }
+}
