@@ -31,7 +31,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
       <I18nextProvider i18n={i18n}>
         <ThemeProvider>
           <DependenciesProvider value={dependencies}>
-            <QueryProvider onMutationError={showErrorToast}><RecorderProvider onError={showErrorToast}>{children}</RecorderProvider></QueryProvider>
+            <QueryProvider onMutationError={showErrorToast}>
+              <RecorderProvider onError={showErrorToast}>{children}</RecorderProvider>
+            </QueryProvider>
           </DependenciesProvider>
         </ThemeProvider>
       </I18nextProvider>
