@@ -3,12 +3,13 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import round from 'lodash/round';
 
+import type { History, HistoryBucket, HistorySpan } from '@/core/levels';
 import type { ExcludedRange, MediaItem } from '@/core/records';
 
 import { createLevelAxis, getLevelDomain, type LevelAxis, type LevelDomain } from './level-axis';
 import { type AxisLabel, type ChartSize, getPlotArea, type PlotArea } from './plot-area';
 import { createTimeScale, getTimeLabels, type SiteClock, type TimeScale } from './time-axis';
-import { isInWindow, type TimeWindow } from './time-window';
+import { isInWindow, overlapsWindow, type TimeWindow } from './time-window';
 
 export const MARKER_ICON_SIZE = 14;
 
@@ -16,19 +17,6 @@ const MARKER_ROW_HEIGHT = MARKER_ICON_SIZE + 8;
 // Keeps a 125 ms span visible in a 24 h chart.
 const MIN_SPAN_WIDTH = 2;
 const HATCH_SPACING = 7;
-
-export interface HistoryPoint extends TimeWindow {
-  minDb?: number;
-  maxDb?: number;
-  levelDb?: number;
-}
-export interface HistorySpan extends TimeWindow {
-  kind: 'paused' | 'gap' | 'overload';
-}
-export interface History {
-  points: HistoryPoint[];
-  spans: HistorySpan[];
-}
 
 export type ChartMarker = Pick<MediaItem, 'id' | 'type' | 'tOffsetS'>;
 
@@ -73,10 +61,10 @@ export interface TimeHistoryGeometry {
 }
 
 export function getHistoryDomain(
-  { points }: History,
+  { buckets }: History,
   referenceLevelsDb: readonly (number | undefined)[],
 ): LevelDomain {
-  const levelsDb = points.flatMap(({ minDb, maxDb }) => [minDb, maxDb]);
+  const levelsDb = buckets.flatMap(({ minDb, maxDb }) => [minDb, maxDb]);
   return getLevelDomain([...levelsDb, ...referenceLevelsDb]);
 }
 
@@ -94,10 +82,6 @@ export function getHatchPath(
     return `M${formatPoint(startX)}L${formatPoint(endX)}`;
   });
   return lines.join('');
-}
-
-function overlapsWindow(window: TimeWindow, { fromS, toS }: TimeWindow): boolean {
-  return toS > window.fromS && fromS < window.toS;
 }
 
 function layOutMarkers(
@@ -123,21 +107,21 @@ export function computeTimeHistoryGeometry(input: TimeHistoryInput): TimeHistory
   const timeScale = createTimeScale(window, plot);
 
   const getPlotX = (offsetS: number) => clamp(timeScale.getX(offsetS), plot.left, plot.right);
-  const getPointX = ({ fromS, toS }: HistoryPoint) => getPlotX((fromS + toS) / 2);
+  const getBucketX = ({ fromS, toS }: HistoryBucket) => getPlotX((fromS + toS) / 2);
   const getY = (levelDb: number | undefined) => levelAxis.getY(levelDb ?? domain.minDb);
-  const hasData = ({ levelDb }: HistoryPoint) => levelDb !== undefined;
-  const points = history.points.filter((point) => overlapsWindow(window, point));
+  const hasData = ({ meanDb }: HistoryBucket) => meanDb !== undefined;
+  const buckets = history.buckets.filter((bucket) => overlapsWindow(window, bucket));
 
-  const createEnvelopePath = area<HistoryPoint>()
+  const createEnvelopePath = area<HistoryBucket>()
     .defined(hasData)
-    .x(getPointX)
+    .x(getBucketX)
     .y0(({ minDb }) => getY(minDb))
     .y1(({ maxDb }) => getY(maxDb))
     .digits(1);
-  const createTracePath = line<HistoryPoint>()
+  const createTracePath = line<HistoryBucket>()
     .defined(hasData)
-    .x(getPointX)
-    .y(({ levelDb }) => getY(levelDb))
+    .x(getBucketX)
+    .y(({ meanDb }) => getY(meanDb))
     .digits(1);
 
   const excludedSpans = excludedRanges.map((span) => ({ ...span, kind: 'excluded' as const }));
@@ -155,8 +139,8 @@ export function computeTimeHistoryGeometry(input: TimeHistoryInput): TimeHistory
     levelAxis,
     timeScale,
     timeLabels: getTimeLabels(input.siteClock, window, plot),
-    envelopePath: createEnvelopePath(points) ?? '',
-    tracePath: createTracePath(points) ?? '',
+    envelopePath: createEnvelopePath(buckets) ?? '',
+    tracePath: createTracePath(buckets) ?? '',
     spans,
     markers: layOutMarkers(visibleMarkers, timeScale, plot),
     leqY: leqDb === undefined ? undefined : levelAxis.getY(leqDb),

@@ -17,16 +17,15 @@ function fitWindow(fromS: number, lengthS: number, spanS: number): TimeWindow {
   return { fromS: fittedFromS, toS: fittedFromS + lengthS };
 }
 
-/** Magnifies by factor, keeping focusS at the same position where spanS allows. */
+/** Magnifies by factor and puts focusS at focusFraction of the width, where spanS allows. */
 export function zoomWindow(
   window: TimeWindow,
   factor: number,
   focusS: number,
   spanS: number,
+  focusFraction = (focusS - window.fromS) / getWindowLengthS(window),
 ): TimeWindow {
-  const previousLengthS = getWindowLengthS(window);
-  const lengthS = clamp(previousLengthS / factor, Math.min(MIN_WINDOW_S, spanS), spanS);
-  const focusFraction = (focusS - window.fromS) / previousLengthS;
+  const lengthS = clamp(getWindowLengthS(window) / factor, Math.min(MIN_WINDOW_S, spanS), spanS);
   return fitWindow(focusS - focusFraction * lengthS, lengthS, spanS);
 }
 
@@ -41,4 +40,8 @@ export function centerWindow(window: TimeWindow, offsetS: number, spanS: number)
 
 export function isInWindow({ fromS, toS }: TimeWindow, offsetS: number): boolean {
   return offsetS >= fromS && offsetS <= toS;
+}
+
+export function overlapsWindow(window: TimeWindow, { fromS, toS }: TimeWindow): boolean {
+  return toS > window.fromS && fromS < window.toS;
 }

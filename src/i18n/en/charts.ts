@@ -7,7 +7,7 @@ export const charts = {
   history: {
     summary: 'Time history from {{from}} to {{to}}, between {{min}} and {{max}} decibels.',
     empty: 'Time history from {{from}} to {{to}}. No data.',
-    cursor: '{{time}}, {{level}}',
+    noSamples: 'The measurement ended before any level was recorded.',
     loading: 'Reading the time history',
     unavailable: 'Time history not available',
   },
@@ -18,7 +18,7 @@ export const charts = {
   },
   legend: {
     excluded: 'Excluded',
-    paused: 'Paused',
+    pause: 'Paused',
     gap: 'No signal',
     overload: 'Overload',
     limit: 'Limit',

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Notice, Skeleton } from '@/components/ui';
+import type { Measurement } from '@/core/records';
+import { SampleFileError } from '@/core/sample-file';
+import { type SampleHistory, useSampleHistory } from '@/hooks/useSampleHistory';
+
+import { HISTORY_HEIGHT } from './HistoryChart';
+
+interface SampleHistoryStateProps {
+  measurement: Measurement;
+  children(sampleHistory: SampleHistory): ReactNode;
+}
+
+/** Renders children once the sample file is open, or says in their place why it is not. */
+export function SampleHistoryState({ measurement, children }: SampleHistoryStateProps) {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useSampleHistory(measurement);
+
+  if (error) {
+    const isSampleFileError = error instanceof SampleFileError;
+    return (
+      <Notice
+        title={t('charts.history.unavailable')}
+        message={t(isSampleFileError ? `charts.sampleFile.${error.reason}` : 'common.errors.load')}
+        action={isSampleFileError ? undefined : { label: t('common.retry'), onPress: refetch }}
+      />
+    );
+  }
+  if (!data) {
+    return (
+      <Card>
+        <Skeleton height={20} width="50%" />
+        <View accessible role="progressbar" aria-label={t('charts.history.loading')}>
+          <Skeleton height={HISTORY_HEIGHT} />
+        </View>
+        <Skeleton height={16} width="35%" />
+      </Card>
+    );
+  }
+  if (data.source.spanS === 0) {
+    return <Notice tone="neutral" message={t('charts.history.noSamples')} />;
+  }
+  return children(data);
+}
