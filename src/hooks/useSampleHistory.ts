@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { mergeHistory } from '@/core/charts/history-detail';
-import { type History, readHistory, type SampleSource } from '@/core/levels';
+import { type History, mergeHistory } from '@/core/charts/history';
+import { readHistory, type SampleSource } from '@/core/levels';
 import type { Measurement } from '@/core/records';
 import { openSampleSource } from '@/lib/samples';
 import { useDependencies } from '@/providers/DependenciesProvider';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Column, Row } from '@/components/ui';
-import { findHistoryBucket } from '@/core/charts/history-detail';
+import { findHistoryBucket, type History } from '@/core/charts/history';
 import type { ChartSize } from '@/core/charts/plot-area';
 import {
   computeTimeHistoryGeometry,
@@ -19,7 +19,6 @@ import { overlapsWindow } from '@/core/charts/time-window';
 import { getTraceSubscript } from '@/core/format/level-symbols';
 import { formatLevel } from '@/core/format/numbers';
 import { formatTime, getInstantMs } from '@/core/format/times';
-import type { History } from '@/core/levels';
 import type { ExcludedRange, Measurement } from '@/core/records';
 import { useChartSize } from '@/hooks/useChartSize';
 import type { ChartViewport } from '@/hooks/useChartViewport';

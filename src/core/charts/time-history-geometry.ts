@@ -3,9 +3,9 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import round from 'lodash/round';
 
-import type { History, HistoryBucket, HistorySpan } from '@/core/levels';
 import type { ExcludedRange, MediaItem } from '@/core/records';
 
+import type { History, HistoryBucket, HistorySpan } from './history';
 import { createLevelAxis, getLevelDomain, type LevelAxis, type LevelDomain } from './level-axis';
 import { type AxisLabel, type ChartSize, getPlotArea, type PlotArea } from './plot-area';
 import { createTimeScale, getTimeLabels, type SiteClock, type TimeScale } from './time-axis';

@@ -1,4 +1,4 @@
-import type { History, HistoryBucket, HistorySpan } from '@/core/charts/time-history-geometry';
+import type { History, HistoryBucket, HistorySpan } from '@/core/charts/history';
 import { decodeLevel, RecordFlag } from '@/core/sample-file';
 
 import { Envelope } from './envelope';

@@ -1,4 +1,20 @@
-import type { History } from '@/core/levels';
+import type { TimeWindow } from './time-window';
+
+/** The levels of one horizontal step of a chart; undefined where nothing was measured. */
+export interface HistoryBucket extends TimeWindow {
+  minDb?: number;
+  maxDb?: number;
+  meanDb?: number;
+}
+
+export interface HistorySpan extends TimeWindow {
+  kind: 'pause' | 'gap' | 'overload';
+}
+
+export interface History {
+  buckets: HistoryBucket[];
+  spans: HistorySpan[];
+}
 
 /** Returns detail, continued on both sides by overview, which covers the whole measurement. */
 export function mergeHistory(overview: History, detail: History | undefined): History {
