@@ -11,13 +11,13 @@ interface CardProps extends Omit<ViewProps, 'hitSlop'> {
   /** False lets children reach the edges. */
   isPadded?: boolean;
   onPress?(): unknown;
+  onLongPress?(): void;
 }
 
 export function Card({
   stripeTone,
   isPadded = true,
-  onPress,
-  style,
+  onPress, onLongPress, style,
   children,
   ...props
 }: CardProps) {
@@ -34,7 +34,7 @@ export function Card({
   );
 
   return onPress ? (
-    <Touchable onPress={onPress} style={cardStyle} {...props}>
+    <Touchable onPress={onPress} onLongPress={onLongPress} style={cardStyle} {...props}>
       {content}
     </Touchable>
   ) : (

@@ -1,0 +1,5 @@
+import { ProjectForm } from '@/components/projects/ProjectForm';
+
+export default function NewProjectRoute() {
+  return <ProjectForm />;
+}
