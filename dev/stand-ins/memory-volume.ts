@@ -1,12 +1,15 @@
 const URI_PREFIX = 'memory://';
 
+export const DEFAULT_FREE_BYTES = 64e9;
+
 /** The files of one simulated phone, by absolute path. Directories are implicit. */
 export class MemoryVolume {
-  freeBytes: number | undefined = 64e9;
+  freeBytes: number | undefined = DEFAULT_FREE_BYTES;
   /** The largest number of bytes that one FileStore.readBytes call has returned. */
   maxReadByteCount = 0;
-  private readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
   private temporaryFileCount = 0;
+
+  constructor(private readonly files = new Map<string, Uint8Array<ArrayBuffer>>()) {}
 
   /** Returns a view that is valid until the file changes; undefined when path is missing. */
   findFile(path: string): Uint8Array<ArrayBuffer> | undefined {

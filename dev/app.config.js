@@ -1,0 +1,13 @@
+const { name, slug, scheme, version, ios, android, extra } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  platforms: ['ios', 'android', 'web'],
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
+  web: { output: 'single' },
+  extra,
+};

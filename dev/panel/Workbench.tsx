@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { SCREEN_SIZES, type ScreenSizeName } from './screen-sizes';
+
+export const PANEL_SLOT_ID = 'dev-panel-slot';
+
+/** Returns true for a desktop window, which has room for the app and the panel side by side. */
+export function isWorkbenchWindow(): boolean {
+  return window === window.top && matchMedia('(min-width: 900px) and (pointer: fine)').matches;
+}
+
+/** Runs the app in a frame, so that it sees the window size of a phone or a tablet. */
+function Workbench() {
+  const [sizeName, setSizeName] = useState<ScreenSizeName>('phone');
+  const { width, height } = SCREEN_SIZES[sizeName];
+
+  return (
+    <div className="workbench">
+      <main>
+        <select
+          aria-label="Screen size"
+          value={sizeName}
+          onChange={(event) => setSizeName(event.target.value as ScreenSizeName)}
+        >
+          {Object.entries(SCREEN_SIZES).map(([name, size]) => (
+            <option key={name} value={name}>
+              {name}, {size.width} × {size.height}
+            </option>
+          ))}
+        </select>
+        <iframe title="Levelbook" src={location.href} width={width} height={height} />
+      </main>
+      <aside id={PANEL_SLOT_ID} />
+    </div>
+  );
+}
+
+export function mountWorkbench(): void {
+  createRoot(document.getElementById('root')!).render(<Workbench />);
+}
