@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from '../support/base-config';
+
+export default defineConfig(baseConfig, {
+  timeout: 300_000,
+  use: { deviceScaleFactor: Number(process.env.SCALE ?? 2) },
+});

@@ -1,0 +1,87 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { SCREEN_SIZES } from '../../dev/panel/screen-sizes';
+
+export const ARTIFACTS_DIRECTORY = path.resolve(__dirname, '../../artifacts');
+
+// Covers the inset change, the layout pass that follows it and a sheet's animation.
+const SETTLE_TIME_MS = 400;
+const MAX_FULL_HEIGHT_PX = 4000;
+
+// Draws the status bar's clock and the home indicator, so that content under them stands out.
+const SYSTEM_BARS_STYLE = `
+  body::before, body::after { position: fixed; z-index: 99999; mix-blend-mode: difference }
+  body::before { content: '22:20'; top: 0; left: 32px; color: white;
+    font: 500 14px / env(safe-area-inset-top) Roboto, sans-serif }
+  body::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; background: white;
+    height: min(5px, env(safe-area-inset-bottom)); border-radius: 3px }`;
+
+const ALL_VARIANTS = (['light', 'dark'] as const).flatMap((colorScheme) =>
+  Object.entries(SCREEN_SIZES).map(([sizeName, size]) => ({
+    ...size,
+    colorScheme,
+    name: `${sizeName}-${colorScheme}`,
+  })),
+);
+type Variant = (typeof ALL_VARIANTS)[number];
+
+function getSelectedVariants(): Variant[] {
+  const names = process.env.VARIANTS?.split(',');
+  if (!names) return ALL_VARIANTS;
+  return names.map((name) => {
+    const variant = ALL_VARIANTS.find((candidate) => candidate.name === name);
+    if (variant) return variant;
+    const validNames = ALL_VARIANTS.map((candidate) => candidate.name).join(', ');
+    throw new RangeError(`VARIANTS entry (${name}) must be one of ${validNames}`);
+  });
+}
+
+/** Returns the height by which the content of a visible scroll view exceeds that view. */
+function getOverflowHeightPx(page: Page): Promise<number> {
+  return page.evaluate(() => {
+    const overflowHeights = [...document.querySelectorAll('#root div')]
+      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .filter((element) => !element.closest('[aria-hidden="true"]'))
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflowHeights);
+  });
+}
+
+/** Saves the current screen as NAME.VARIANT.png, and unscrolled as NAME.full.png if it scrolls. */
+export type ScreenshotTaker = (name: string) => Promise<void>;
+
+export async function createScreenshotTaker(page: Page): Promise<ScreenshotTaker> {
+  const session = await page.context().newCDPSession(page);
+  const variants = getSelectedVariants();
+
+  async function applyVariant({ width, height, insets, colorScheme }: Variant): Promise<void> {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_TIME_MS);
+  }
+
+  async function saveScreenshot(fileName: string): Promise<void> {
+    const filePath = path.join(ARTIFACTS_DIRECTORY, 'screenshots', `${fileName}.png`);
+    await page.screenshot({ path: filePath, style: SYSTEM_BARS_STYLE });
+  }
+
+  const [baseVariant] = variants;
+  await applyVariant(baseVariant);
+
+  return async (name) => {
+    for (const variant of variants) {
+      await applyVariant(variant);
+      await saveScreenshot(`${name}.${variant.name}`);
+    }
+    await applyVariant(baseVariant);
+    const overflowHeightPx = await getOverflowHeightPx(page);
+    if (overflowHeightPx === 0) return;
+    const height = Math.min(baseVariant.height + overflowHeightPx, MAX_FULL_HEIGHT_PX);
+    await applyVariant({ ...baseVariant, height });
+    await saveScreenshot(`${name}.full`);
+    await applyVariant(baseVariant);
+  };
+}
