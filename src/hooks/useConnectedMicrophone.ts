@@ -56,3 +56,9 @@ export function useConnectedMicrophone(initialDeviceId?: string) {
 }
 
 export type MicrophoneConnection = ReturnType<typeof useConnectedMicrophone>;
+
+/** Returns true once detection has found that the device's input is not connected. */
+export function useIsUnplugged(deviceId: string): boolean {
+  const units = useConnectedUnits().data;
+  return units?.every(({ device }) => device.id !== deviceId) === true;
+}

@@ -1,1 +1,72 @@
-export const devices = { builtIn: 'Built-in microphone' } as const;
+export const devices = {
+  builtIn: 'Built-in microphone',
+  connected: 'Connected · {{sampleRateKHz}} kHz',
+  notConnected: 'Not connected',
+  serialNumber: 'S/N {{serialNumber}}',
+  noSerialNumber: 'No serial number',
+  detecting: 'Looking for the microphone…',
+  detectionFailed: 'Could not read the microphone',
+  noInput: {
+    title: 'No microphone found',
+    message: 'Plug in a measurement microphone. It appears here by itself.',
+  },
+  unitChoice: {
+    title: 'Which unit is connected?',
+    message: 'Check the serial number on the microphone.',
+  },
+  card: {
+    calibrated: 'Calibrated',
+    offsetSet: 'Offset set',
+    level: 'Level, dB',
+    offset: 'Offset, dB',
+    details: 'Microphone details',
+    maxLevel: 'Measures up to {{level}} dB',
+  },
+  others: {
+    title: 'Other microphones',
+    footnote: 'Any other input also works, with indicative results.',
+    manualOffset: 'Manual offset, not traceable',
+    supported: '{{deviceClass}} once calibrated, not connected',
+    unreadable_one: '{{count}} saved microphone could not be read. It has been left as it is.',
+    unreadable_other:
+      '{{count}} saved microphones could not be read. They have been left as they are.',
+  },
+  detail: {
+    title: 'Microphone',
+    notFound: 'Microphone not found',
+    inputName: 'Input name',
+    maxLevel: 'Highest level',
+    maxLevelHint: 'A louder steady tone overloads the input',
+    maxLevelAfterMeasurement: 'Known after the first measurement',
+    maxLevelAfterOffset: 'Known once the offset is entered',
+    endsCalibration: 'Changing these details ends the current calibration.',
+    endsOffset: 'Changing these details clears the offset.',
+    saved: 'Microphone saved',
+  },
+  fields: {
+    serialNumber: 'Serial number',
+    serialNumberHint: 'Printed in reports',
+    serialNumberRequired: 'Enter the serial number, so that the units can be told apart',
+    serialNumberTaken: 'Another unit already has this serial number',
+    sensitivityMvPa: 'Sensitivity',
+    sensitivityMvPaHint: 'From the calibration certificate. Leave empty for the nominal value.',
+    sensFactorDb: 'Sens Factor',
+    sensFactorDbHint: 'From the first line of the calibration file. Leave empty for 0 dB.',
+    channel: 'Input channel',
+    channelOption: 'Channel {{number}}',
+  },
+  addUnit: {
+    title: 'Add another unit',
+    hint: 'Same model, with its own calibration',
+    confirm: 'Add unit',
+    added: 'Unit added',
+  },
+  remove: {
+    action: 'Remove microphone',
+    inUse: 'In use by the running measurement',
+    title: 'Remove this microphone?',
+    message:
+      'You will need to enter its details and calibrate it before using it again. Measurements and reports made with it do not change.',
+    confirm: 'Remove',
+  },
+} as const;

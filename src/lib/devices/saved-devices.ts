@@ -22,18 +22,6 @@ export async function listDeviceStatuses(
   return { records: await Promise.all(statuses), unreadableIds };
 }
 
-/** Returns true when a unit of inputName among devices has serialNumber, in any letter case. */
-export function isSerialNumberTaken(
-  devices: readonly Device[],
-  { inputName, serialNumber }: Pick<Device, 'inputName' | 'serialNumber'>,
-): boolean {
-  return devices.some(
-    (device) =>
-      device.inputName === inputName &&
-      device.serialNumber?.toLowerCase() === serialNumber?.toLowerCase(),
-  );
-}
-
 /** Any change ends the calibration in force. */
 export function updateDeviceDetails(
   { records }: Pick<Dependencies, 'records'>,

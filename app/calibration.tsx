@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import {
+  BlockedCalibration,
+  ConnectedInputCalibration,
+  DeviceCalibration,
+  MeasurementCalibration,
+} from '@/components/calibration/CalibrationScreens';
+import { useMeasurementInProgress } from '@/hooks/useRecorder';
+
+export default function CalibrationRoute() {
+  const { deviceId, measurementId } = useLocalSearchParams<{
+    deviceId?: string;
+    measurementId?: string;
+  }>();
+  const measurementInProgress = useMeasurementInProgress();
+
+  if (measurementInProgress) return <BlockedCalibration />;
+  if (measurementId) return <MeasurementCalibration measurementId={measurementId} />;
+  if (deviceId) return <DeviceCalibration key={deviceId} deviceId={deviceId} />;
+  return <ConnectedInputCalibration />;
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { EqualRow, FormDecimalField, FormTextField, Section } from '@/components/ui';
+import type { CalibratorFormControl } from '@/hooks/useCalibratorForm';
+
+interface ToneFieldsProps {
+  control: CalibratorFormControl;
+  isEditable: boolean;
+  onChange(): void;
+}
+
+export function ToneFields({ control, isEditable, onChange }: ToneFieldsProps) {
+  const { t } = useTranslation();
+  const sharedProps = { control, editable: isEditable, onChangeText: onChange };
+  return (
+    <EqualRow>
+      <FormDecimalField
+        {...sharedProps}
+        name="nominalDb"
+        label={t('calibration.fields.nominalLevel')}
+        unit="dB"
+      />
+      <FormDecimalField
+        {...sharedProps}
+        name="frequencyHz"
+        label={t('calibration.fields.frequency')}
+        unit="Hz"
+      />
+    </EqualRow>
+  );
+}
+
+export function CalibratorIdentityFields({ control }: { control: CalibratorFormControl }) {
+  const { t } = useTranslation();
+  return (
+    <Section
+      title={t('calibration.fields.calibratorSection')}
+      footnote={t('calibration.fields.calibratorFootnote')}
+    >
+      <EqualRow>
+        <FormTextField
+          control={control}
+          name="calibratorModel"
+          label={t('calibration.fields.calibratorModel')}
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="calibratorSerialNumber"
+          label={t('calibration.fields.calibratorSerialNumber')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </EqualRow>
+    </Section>
+  );
+}

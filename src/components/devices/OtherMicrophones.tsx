@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { DeviceClassBadge } from '@/components/levels';
+import { ListGroup, ListRow, Notice, QueryState, Section } from '@/components/ui';
+import { SUPPORTED_MODELS } from '@/core/microphones/catalogue';
+import type { DeviceStatus } from '@/core/microphones/device-status';
+import { useDeviceStatuses } from '@/hooks/useDevices';
+import { describeConnection } from '@/lib/devices/device-text';
+
+import { DEVICE_ICONS } from './DeviceHeader';
+
+function SavedDeviceRow({ status: { device, deviceClass } }: { status: DeviceStatus }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={DEVICE_ICONS[device.kind]}
+      title={device.label}
+      subtitle={
+        device.kind === 'builtin'
+          ? t('devices.others.manualOffset')
+          : describeConnection(device, false)
+      }
+      trailing={<DeviceClassBadge deviceClass={deviceClass} />}
+      onPress={() => router.navigate(`/devices/${device.id}`)}
+    />
+  );
+}
+
+/** The saved devices other than hiddenDeviceIds, then the supported models not yet seen. */
+export function OtherMicrophones({ hiddenDeviceIds }: { hiddenDeviceIds: string[] }) {
+  const { t } = useTranslation();
+  return (
+    <QueryState query={useDeviceStatuses()}>
+      {({ records: statuses, unreadableIds }) => (
+        <Section title={t('devices.others.title')} footnote={t('devices.others.footnote')}>
+          {unreadableIds.length > 0 && (
+            <Notice message={t('devices.others.unreadable', { count: unreadableIds.length })} />
+          )}
+          <ListGroup>
+            {statuses
+              .filter(({ device }) => !hiddenDeviceIds.includes(device.id))
+              .map((status) => (
+                <SavedDeviceRow key={status.device.id} status={status} />
+              ))}
+            {SUPPORTED_MODELS.filter(
+              (model) => !statuses.some(({ device }) => device.modelId === model.id),
+            ).map(({ id, kind, label, deviceClass }) => (
+              <ListRow
+                key={id}
+                icon={DEVICE_ICONS[kind]}
+                title={label}
+                subtitle={t('devices.others.supported', {
+                  deviceClass: t(`levels.deviceClass.${deviceClass}`),
+                })}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Device } from '@/core/records';
+import { t } from '@/i18n';
+
+type NamedDevice = Pick<Device, 'label' | 'serialNumber'>;
+
+export function describeSerialNumber({ serialNumber }: NamedDevice): string {
+  return serialNumber ? t('devices.serialNumber', { serialNumber }) : t('devices.noSerialNumber');
+}
+
+/** Returns "miniDSP UMIK-1 (S/N 7175488)", or the label alone without a serial number. */
+export function describeUnit(device: NamedDevice): string {
+  return device.serialNumber ? `${device.label} (${describeSerialNumber(device)})` : device.label;
+}
+
+/** Returns "Connected · 48 kHz · S/N 7175488". */
+export function describeConnection(device: Device, isConnected: boolean): string {
+  const connection = isConnected
+    ? t('devices.connected', { sampleRateKHz: device.sampleRate / 1000 })
+    : t('devices.notConnected');
+  return device.serialNumber ? `${connection} · ${describeSerialNumber(device)}` : connection;
+}
