@@ -87,7 +87,11 @@ export function MeasurementCard({ measurement, onOpenActions, onDelete }: Measur
           <Row isFlexible isWrapping gap="xs">
             <DeviceClassBadge deviceClass={deviceClass} />
             {statuses.map((status) => (
-              <Pill key={status} label={t(`projects.detail.${status}`)} tone={STATUS_TONES[status]} />
+              <Pill
+                key={status}
+                label={t(`projects.detail.${status}`)}
+                tone={STATUS_TONES[status]}
+              />
             ))}
           </Row>
           {results && <Sparkline levelsDb={results.sparklineDb} />}

@@ -49,7 +49,10 @@ export function ProjectForm({ project }: { project?: Project }) {
   return (
     <Screen
       header={
-        <NavBar leading="cancel" title={t(project ? 'projects.editProject' : 'projects.newProject')} />
+        <NavBar
+          leading="cancel"
+          title={t(project ? 'projects.editProject' : 'projects.newProject')}
+        />
       }
       footer={
         <Button

@@ -17,7 +17,9 @@ interface CardProps extends Omit<ViewProps, 'hitSlop'> {
 export function Card({
   stripeTone,
   isPadded = true,
-  onPress, onLongPress, style,
+  onPress,
+  onLongPress,
+  style,
   children,
   ...props
 }: CardProps) {

@@ -31,9 +31,9 @@ export const projects = {
   },
   detail: {
     newMeasurement: 'New measurement',
-    openLive: 'Back to measurement',
     inProgress: 'Stop the current measurement before you start another.',
-    export: 'Export',
+    exportProject: 'Export project',
+    exportMeasurement: 'Export measurement',
     emptyTitle: 'No measurements yet',
     emptyMessage: 'Each measurement is kept here with its levels, photos and notes.',
     running: 'Measuring',
@@ -44,18 +44,16 @@ export const projects = {
   deleteProject: {
     action: 'Delete project',
     title: 'Delete “{{name}}”?',
-    emptyMessage: 'This cannot be undone.',
+    message_zero: 'This cannot be undone.',
     message_one: 'Its measurement, photos and notes are deleted too. This cannot be undone.',
     message_other:
       'Its {{count, number}} measurements, with their photos and notes, are deleted too. This cannot be undone.',
     inProgress: 'Stop its measurement first',
-    done: 'Project deleted',
   },
   deleteMeasurement: {
     action: 'Delete measurement',
     title: 'Delete “{{name}}”?',
     message: 'Its levels, photos and notes are deleted too. This cannot be undone.',
     inProgress: 'Stop the measurement first',
-    done: 'Measurement deleted',
   },
 } as const;
