@@ -5,40 +5,46 @@ import { flushToZero } from './flush-to-zero';
 const ALLPASS_COEFFICIENTS = [0.075014921548, 0.270092496669, 0.528501490545, 0.825568635632];
 
 export interface Decimator {
-  /** Halves the rate of the first frameCount samples in place and returns their new count. */
+  /**
+   * Halves the rate of the first frameCount samples in place and returns their new count. samples
+   * needs one spare element, for a sample left unpaired by the previous call.
+   */
   process(samples: Float64Array, frameCount: number): number;
 }
 
 export function createDecimator(): Decimator {
-  let state = [0, 0, 0, 0, 0, 0];
+  let state = [0, 0, 0, 0];
   let unpairedSample: number | undefined;
 
   function process(samples: Float64Array, frameCount: number): number {
     if (unpairedSample !== undefined) {
-      samples.copyWithin(1, 0, frameCount++);
+      samples.copyWithin(1, 0, frameCount);
       samples[0] = unpairedSample;
+      frameCount++;
     }
     unpairedSample = frameCount % 2 === 1 ? samples[frameCount - 1] : undefined;
     const outputCount = Math.floor(frameCount / 2);
 
-    const [odd1, even1, odd2, even2] = ALLPASS_COEFFICIENTS;
-    let [evenInput, evenMiddle, evenOutput, oddInput, oddMiddle, oddOutput] = state;
-    for (let index = 0; index < outputCount; index++) {
-      const even = samples[2 * index];
-      const nextEvenMiddle = even1 * (even - evenMiddle) + evenInput;
-      evenOutput = even2 * (nextEvenMiddle - evenOutput) + evenMiddle;
-      evenMiddle = nextEvenMiddle;
-      evenInput = even;
+    // Each branch is two first-order allpass sections. Local variables keep Hermes fast.
+    const [oddGain1, evenGain1, oddGain2, evenGain2] = ALLPASS_COEFFICIENTS;
+    let [evenState1, evenState2, oddState1, oddState2] = state;
+    let inputIndex = 0;
+    for (let outputIndex = 0; outputIndex < outputCount; outputIndex++) {
+      const even = samples[inputIndex++];
+      const even1 = evenGain1 * even + evenState1;
+      evenState1 = even - evenGain1 * even1;
+      const even2 = evenGain2 * even1 + evenState2;
+      evenState2 = even1 - evenGain2 * even2;
 
-      const odd = samples[2 * index + 1];
-      const nextOddMiddle = odd1 * (odd - oddMiddle) + oddInput;
-      oddOutput = odd2 * (nextOddMiddle - oddOutput) + oddMiddle;
-      oddMiddle = nextOddMiddle;
-      oddInput = odd;
+      const odd = samples[inputIndex++];
+      const odd1 = oddGain1 * odd + oddState1;
+      oddState1 = odd - oddGain1 * odd1;
+      const odd2 = oddGain2 * odd1 + oddState2;
+      oddState2 = odd1 - oddGain2 * odd2;
 
-      samples[index] = 0.5 * (evenOutput + oddOutput);
+      samples[outputIndex] = 0.5 * (even2 + odd2);
     }
-    state = [evenInput, evenMiddle, evenOutput, oddInput, oddMiddle, oddOutput].map(flushToZero);
+    state = [evenState1, evenState2, oddState1, oddState2].map(flushToZero);
     return outputCount;
   }
 

@@ -7,7 +7,10 @@ import { BAND_CENTERS_HZ, BLOCK_DURATION_S } from './meter-block';
 const MAX_CENTER_TO_RATE_RATIO = 0.34;
 
 export interface FilterBank {
-  /** Returns each band's mean square over one block, in a reused array. Overwrites samples. */
+  /**
+   * Returns each band's mean square over one block, in a reused array. Overwrites samples, which
+   * must be longer than frameCount.
+   */
   process(samples: Float64Array, frameCount: number): Float64Array;
 }
 
@@ -15,6 +18,7 @@ export interface FilterBank {
 export function createFilterBank(sampleRate: number): FilterBank {
   const meanSquares = new Float64Array(BAND_CENTERS_HZ.length);
   let rate = sampleRate;
+  // Highest first: each band decimates the samples further for itself and those below it.
   const bands = [...BAND_CENTERS_HZ].reverse().map((nominalCenterHz) => {
     const centerHz = computeExactCenterHz(nominalCenterHz);
     const decimators = [];
