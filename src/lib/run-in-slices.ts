@@ -32,3 +32,12 @@ export async function runInSlices<Result>(
     }
   }
 }
+
+/** Returns the options for one of partCount equal parts of a task. */
+export function getPartOptions(
+  { signal, onProgress }: TaskOptions,
+  partIndex: number,
+  partCount: number,
+): TaskOptions {
+  return { signal, onProgress: (fraction) => onProgress?.((partIndex + fraction) / partCount) };
+}

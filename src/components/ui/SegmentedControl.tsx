@@ -20,7 +20,7 @@ export interface SegmentOption<Value> {
 interface SegmentedControlProps<Value> extends FieldProps {
   options: readonly SegmentOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   isDisabled?: boolean;
 }
 

@@ -6,5 +6,6 @@ export {
   type PeriodName,
   PERIODS,
 } from './period-levels';
+export * from './limit';
 export * from './source-assessment';
 export { findTones } from './tones';

@@ -45,3 +45,10 @@ export function parseDecimal(text: string): number | undefined {
     .replace(/^([+-])\s+/, '$1');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : undefined;
 }
+
+/** Returns "85 %". Only complete coverage reads 100, and only none reads 0. */
+export function formatCoverage(fraction: number): string {
+  const isPartial = fraction > 0 && fraction < 1;
+  const percent = Math.round(fraction * 100);
+  return `${isPartial ? Math.min(Math.max(percent, 1), 99) : percent} %`;
+}

@@ -6,7 +6,10 @@ export const EXPORTS_DIRECTORY = 'exports';
 // A receiving app may read a shared file long after the share sheet has closed.
 const RETENTION_MS = 24 * 60 * 60 * 1000;
 
-type ShareDependencies = Pick<Dependencies, 'cacheFiles' | 'shareSheet' | 'clock' | 'idGenerator'>;
+export type ShareDependencies = Pick<
+  Dependencies,
+  'cacheFiles' | 'shareSheet' | 'clock' | 'idGenerator'
+>;
 
 export interface ExportFile {
   /** From buildFileName. */

@@ -55,3 +55,10 @@ export function getEnabledSectionKeys({ sections }: ReportTemplate): SectionKey[
     .filter(({ enabled }) => enabled)
     .map(({ key }) => key);
 }
+
+/** Returns one line that says what the template prints. */
+export function describeTemplate(template: ReportTemplate): string {
+  if (template.id === FREE_TEMPLATE_ID) return t('exporting.templates.descriptions.short');
+  if (template.id === FULL_TEMPLATE_ID) return t('exporting.templates.descriptions.full');
+  return t('exporting.templates.custom', { count: getEnabledSectionKeys(template).length });
+}

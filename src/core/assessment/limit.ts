@@ -1,0 +1,16 @@
+import round from 'lodash/round';
+
+import { formatPlainDecimal } from '@/core/format/numbers';
+
+function roundAsPrinted(levelDb: number): number {
+  return Number(formatPlainDecimal(levelDb, 1));
+}
+
+/** Returns laeqDb minus limitDb as both are printed, so a verdict never contradicts its figures. */
+export function getLimitExcessDb(laeqDb: number, limitDb: number): number {
+  return round(roundAsPrinted(laeqDb) - roundAsPrinted(limitDb), 1);
+}
+
+export function isLimitExceeded(laeqDb: number | undefined, limitDb: number | undefined): boolean {
+  return laeqDb !== undefined && limitDb !== undefined && getLimitExcessDb(laeqDb, limitDb) > 0;
+}

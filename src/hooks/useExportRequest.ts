@@ -1,0 +1,41 @@
+import xor from 'lodash/xor';
+import { useState } from 'react';
+
+import type { IntervalLengthMin } from '@/core/assessment';
+import { type ExportChoices, resolveTemplate } from '@/lib/export/export-choices';
+import type { ReportRequest } from '@/lib/report/build-report';
+
+import { usePremiumGate } from './usePremiumGate';
+
+export interface InitialSelection {
+  /** Selects only this measurement; by default all are selected. */
+  measurementId?: string;
+  templateId?: string;
+}
+
+/** Holds what the user has chosen on Export. */
+export function useExportRequest(choices: ExportChoices, initial: InitialSelection) {
+  const { runGated } = usePremiumGate();
+  const allIds = choices.measurements.map(({ id }) => id);
+  const [templateId, setTemplateId] = useState(initial.templateId);
+  const [intervalLengthMin, setIntervalLengthMin] = useState<IntervalLengthMin>();
+  const [selectedIds, setSelectedIds] = useState(() =>
+    initial.measurementId ? [initial.measurementId] : allIds,
+  );
+
+  const request: ReportRequest = {
+    project: choices.project,
+    measurements: choices.measurements.filter(({ id }) => selectedIds.includes(id)),
+    template: resolveTemplate(choices, templateId),
+    intervalLengthMin,
+  };
+
+  return {
+    request,
+    setIntervalLengthMin,
+    selectTemplate: (id: string) =>
+      runGated({ type: 'useTemplate', templateId: id }, () => setTemplateId(id)),
+    toggleMeasurement: (id: string) => setSelectedIds((ids) => xor(ids, [id])),
+    setAllSelected: (isSelected: boolean) => setSelectedIds(isSelected ? allIds : []),
+  };
+}
