@@ -1,0 +1,111 @@
+import Check from 'lucide-react-native/icons/check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { MicrophoneChecks } from '@/components/devices/MicrophoneChecks';
+import { Button, ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
+import { formatBytes } from '@/core/format/bytes';
+import { formatDuration } from '@/core/format/durations';
+import type { MicrophoneConnection } from '@/hooks/useConnectedMicrophone';
+import { type Permission, usePermission } from '@/hooks/usePermission';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { checkStorage } from '@/lib/recording/storage-check';
+import { useDependencies } from '@/providers/DependenciesProvider';
+
+const PASSED = { icon: Check, tone: 'success' } as const;
+const WARNING = { icon: TriangleAlert, tone: 'warning' } as const;
+
+interface SetupChecksProps {
+  connection: MicrophoneConnection;
+  plannedDurationS: number | undefined;
+}
+
+export function SetupChecks({ connection, plannedDurationS }: SetupChecksProps) {
+  const { t } = useTranslation();
+  const freeBytes = useDependencies().dataFiles.getFreeBytes();
+  const location = usePermission('locationSource');
+  const camera = usePermission('camera');
+  const { data: settings } = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+  const isMissing = ({ status }: Permission) => status !== undefined && status !== 'granted';
+
+  return (
+    <Section title={t('setup.checks.title')}>
+      <ListGroup>
+        <MicrophoneChecks connection={connection} />
+        {location.status === 'granted' && (
+          <ListRow
+            {...PASSED}
+            title={t('setup.checks.location.granted')}
+            subtitle={t('setup.checks.location.grantedDetail')}
+          />
+        )}
+        {isMissing(location) && <MissingPermissionRow kind="location" permission={location} />}
+        {isMissing(camera) && <MissingPermissionRow kind="camera" permission={camera} />}
+        {freeBytes !== undefined && (
+          <StorageRow freeBytes={freeBytes} plannedDurationS={plannedDurationS} />
+        )}
+        {settings && (
+          <SwitchRow
+            icon={Smartphone}
+            title={t('setup.checks.background')}
+            subtitle={t(
+              `setup.checks.${settings.isBackgroundAudioEnabled ? 'backgroundOn' : 'backgroundOff'}`,
+            )}
+            isOn={settings.isBackgroundAudioEnabled}
+            onChange={(isBackgroundAudioEnabled) => updateSettings({ isBackgroundAudioEnabled })}
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}
+
+interface MissingPermissionRowProps {
+  kind: 'location' | 'camera';
+  permission: Permission;
+}
+
+function MissingPermissionRow({ kind, permission }: MissingPermissionRowProps) {
+  const { t } = useTranslation();
+  const isDenied = permission.status === 'denied';
+  return (
+    <ListRow
+      {...WARNING}
+      title={t(`setup.checks.${kind}.missing`)}
+      subtitle={t(`setup.checks.${kind}.missingDetail`)}
+      trailing={
+        <Button
+          variant="link"
+          size="small"
+          label={t(isDenied ? 'setup.checks.settings' : 'setup.checks.allow')}
+          aria-label={t(`setup.checks.${kind}.allow`)}
+          onPress={isDenied ? permission.openSettings : permission.request}
+        />
+      }
+    />
+  );
+}
+
+interface StorageRowProps {
+  freeBytes: number;
+  plannedDurationS: number | undefined;
+}
+
+function StorageRow({ freeBytes, plannedDurationS }: StorageRowProps) {
+  const { t } = useTranslation();
+  const { status, capacityS } = checkStorage(freeBytes, plannedDurationS);
+  const isOk = status === 'ok';
+  return (
+    <ListRow
+      {...(isOk ? PASSED : WARNING)}
+      title={t(isOk ? 'setup.checks.storage.free' : 'setup.checks.storage.onlyFree', {
+        size: formatBytes(freeBytes),
+      })}
+      subtitle={t(`setup.checks.storage.${status}`, {
+        duration: formatDuration(capacityS - (capacityS % 60)),
+      })}
+    />
+  );
+}
