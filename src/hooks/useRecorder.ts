@@ -15,3 +15,8 @@ export function useRecorderState<T>(selectValue: (state: RecorderState) => T): T
 export function useMeasurementInProgress(): Measurement | undefined {
   return useRecorderState((state) => (isRecorderBusy(state) ? state.measurement : undefined));
 }
+
+/** The measured time in whole seconds, without pauses and gaps. */
+export function useElapsedS(): number {
+  return useRecorderState(({ live }) => Math.floor(live?.durationS ?? 0));
+}

@@ -14,7 +14,11 @@ export default function SetupRoute() {
   const query = useSetupDefaults(projectId, previousMeasurementId);
 
   return (
-    <QueryScreen query={query} title={t('setup.title')} notFoundTitle={t('common.notFound.project')}>
+    <QueryScreen
+      query={query}
+      title={t('setup.title')}
+      notFoundTitle={t('common.notFound.project')}
+    >
       {(defaults) => <SetupForm projectId={projectId} defaults={defaults} />}
     </QueryScreen>
   );

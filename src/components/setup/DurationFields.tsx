@@ -5,7 +5,11 @@ import { EqualRow, FormDecimalField, SegmentedControl, type SegmentOption } from
 import { formatDuration } from '@/core/format/durations';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { getDurationLimitS } from '@/lib/recording/duration-limit';
-import { DURATION_PRESETS_S, DURATION_UNITS, type DurationValues } from '@/lib/recording/setup-form';
+import {
+  DURATION_PRESETS_S,
+  DURATION_UNITS,
+  type DurationValues,
+} from '@/lib/recording/setup-form';
 
 import type { SetupFieldsProps } from './setup-control';
 
@@ -32,7 +36,8 @@ export function DurationFields({ control }: SetupFieldsProps) {
 
   function getHint(): string | undefined {
     if (typeof choice.value === 'number') return undefined;
-    if (tierLimitS) return t('setup.duration.limitedHint', { duration: formatDuration(tierLimitS) });
+    if (tierLimitS)
+      return t('setup.duration.limitedHint', { duration: formatDuration(tierLimitS) });
     return choice.value === 'open' ? t('setup.duration.openHint') : undefined;
   }
 

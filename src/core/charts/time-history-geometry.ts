@@ -13,7 +13,7 @@ import { isInWindow, overlapsWindow, type TimeWindow } from './time-window';
 
 export const MARKER_ICON_SIZE = 14;
 
-const MARKER_ROW_HEIGHT = MARKER_ICON_SIZE + 8;
+export const MARKER_ROW_HEIGHT = MARKER_ICON_SIZE + 8;
 // Keeps a 125 ms span visible in a 24 h chart.
 const MIN_SPAN_WIDTH = 2;
 const HATCH_SPACING = 7;

@@ -6,6 +6,7 @@ import type { Dependencies } from '@/lib/dependencies';
 import { createSampleWriter, type SampleWriter } from '@/lib/samples';
 
 import { getDurationLimitS } from './duration-limit';
+import { canExcludeRecent } from './live-exclusion';
 import { type LiveValues, RecentRecords } from './live-values';
 
 const FLUSH_INTERVAL_BLOCK_COUNT = BLOCKS_PER_SECOND / 2;
@@ -67,9 +68,9 @@ export class BlockRecorder {
     for (let index = 0; index < blockCount; index++) this.addRecord(GAP_RECORD);
   }
 
-  /** Applies ranges to the running values; returns false when they start too far back. */
-  setExcludedRanges(ranges: ExcludedRange[]): boolean {
-    return this.levels.setExcludedRanges(ranges);
+  /** Applies ranges to the running values. The sample file never changes. */
+  setExcludedRanges(ranges: ExcludedRange[]): void {
+    this.levels.setExcludedRanges(ranges);
   }
 
   getLiveValues(): LiveValues {
@@ -78,7 +79,9 @@ export class BlockRecorder {
       spanS,
       durationS,
       overloadCount,
+      readoutDb: this.currentDb,
       levels: this.levels.getLevels(),
+      canExcludeRecent: canExcludeRecent(durationS, spanS - this.lastMeasuredS),
       recentBlocks: this.recentRecords.getBlocks(),
       spectrum: this.recentRecords.getSpectrum(),
     };

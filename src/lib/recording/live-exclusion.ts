@@ -7,12 +7,14 @@ import type { Dependencies } from '@/lib/dependencies';
 import { addResults } from './end-measurement';
 
 export const LIVE_EXCLUSION_S = 10;
+// RunningLevels revises the last two minutes only, and the undo needs part of that.
+const MAX_PAUSE_LENGTH_S = 90;
 
 type Storage = Pick<Dependencies, 'records' | 'dataFiles' | 'clock'>;
 
-/** Returns true once a live exclusion would leave something to evaluate. */
-export function canExcludeRecent(durationS: number): boolean {
-  return durationS > LIVE_EXCLUSION_S;
+/** Returns true when a live exclusion would leave something to evaluate. */
+export function canExcludeRecent(durationS: number, pauseLengthS: number): boolean {
+  return durationS > LIVE_EXCLUSION_S && pauseLengthS <= MAX_PAUSE_LENGTH_S;
 }
 
 export function createRecentRange(toS: number): ExcludedRange {

@@ -1,7 +1,8 @@
 import meanBy from 'lodash/meanBy';
 
+import { LIVE_WINDOW_S, type LiveBlock } from '@/core/charts/live-geometry';
 import { BAND_CENTERS_HZ, BLOCK_DURATION_S, BLOCKS_PER_SECOND } from '@/core/dsp/meter-block';
-import { type RunningLevels, toEnergy, toLevelDb } from '@/core/levels';
+import { type Levels, toEnergy, toLevelDb } from '@/core/levels';
 import type { BandLevel } from '@/core/records';
 import {
   getLevelDb,
@@ -12,25 +13,19 @@ import {
 } from '@/core/sample-file';
 
 export const LIVE_UPDATE_INTERVAL_S = 0.5;
-export const LIVE_HISTORY_S = 60;
 
 // The extra seconds scroll out of the graph between two updates.
-const RECENT_BLOCK_COUNT = (LIVE_HISTORY_S + 2) * BLOCKS_PER_SECOND;
+const RECENT_BLOCK_COUNT = (LIVE_WINDOW_S + 2) * BLOCKS_PER_SECOND;
 const SPECTRUM_BLOCK_COUNT = 2 * BLOCKS_PER_SECOND;
-
-export interface LiveBlock {
-  toS: number;
-  /** The selected weighting's level; undefined in a gap. */
-  levelDb: number | undefined;
-  isPaused: boolean;
-  isOverloaded: boolean;
-}
 
 export interface LiveValues {
   spanS: number;
   durationS: number;
   overloadCount: number;
-  levels: ReturnType<RunningLevels['getLevels']>;
+  /** The selected weighting's level in the latest block. */
+  readoutDb: number | undefined;
+  levels: Levels;
+  canExcludeRecent: boolean;
   /** Oldest first. */
   recentBlocks: LiveBlock[];
   /** Unweighted Leq of the last 2 s. */

@@ -1,0 +1,52 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, Row } from '@/components/ui';
+import type { Measurement } from '@/core/records';
+import { useIsWide } from '@/hooks/useIsWide';
+import { spacing } from '@/theme';
+
+import { LevelBar } from './LevelBar';
+import { LevelReadout } from './LevelReadout';
+import { LiveCharts } from './LiveCharts';
+import { LiveControls } from './LiveControls';
+import { RunningValues } from './RunningValues';
+import { StatusPills } from './StatusPills';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+/** Subscribes to no live value: each child selects the ones that it shows. */
+export function LiveLayout({ measurement }: { measurement: Measurement }) {
+  const { width, height } = useWindowDimensions();
+  const isWide = useIsWide();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const hasChartColumn = isWide && width > height;
+  const gap = isCompact ? 'sm' : isWide ? 'lg' : 'md';
+  const charts = <LiveCharts measurement={measurement} isShowingBoth={isWide && !isCompact} />;
+
+  return (
+    <Row isFlexible align="stretch" gap="xl" style={styles.layout}>
+      <Column isFlexible gap={gap}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.readings, { gap: spacing[gap] }]}
+        >
+          <StatusPills deviceClass={measurement.deviceClass} />
+          <Column gap={gap} justify="center" style={hasChartColumn && styles.readings}>
+            <LevelReadout measurement={measurement} size={isCompact ? 'hero' : 'display'} />
+            <LevelBar fullScaleDb={measurement.device.fullScaleDb} />
+          </Column>
+          <RunningValues weightings={measurement} />
+          {!hasChartColumn && charts}
+        </ScrollView>
+        <LiveControls measurement={measurement} isCompact={isCompact} />
+      </Column>
+      {hasChartColumn && <Column style={styles.chartColumn}>{charts}</Column>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  readings: { flexGrow: 1 },
+  chartColumn: { flex: 1.3 },
+});
