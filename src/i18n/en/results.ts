@@ -1,1 +1,62 @@
-export const results = {} as const;
+export const results = {
+  title: 'Results',
+  export: 'Export',
+  inProgress: {
+    title: 'Still measuring',
+    message: 'The results appear here when the measurement has stopped.',
+    openLive: 'Back to measurement',
+  },
+  summary: {
+    excluded: '{{duration}} excluded',
+    duration: 'Duration',
+    overloads: 'Overloads',
+    next: 'Next measurement',
+  },
+  limit: {
+    exceeded: '{{margin}} dB over the {{limit}} dB limit',
+    exceededAtLeast: 'At least {{margin}} dB over the {{limit}} dB limit',
+    met: '{{margin}} dB under the {{limit}} dB limit',
+    equal: 'At the {{limit}} dB limit',
+    unknown: 'Overloaded: {{limit}} dB limit not proven',
+  },
+  overload: {
+    title: 'The input overloaded',
+    message: 'Levels marked ≥ are lower bounds. The real levels may be higher.',
+  },
+  indicative: 'Not a class-compliant measurement',
+  history: {
+    title: 'Time history',
+    hint: 'Tap to read a level, pinch to zoom',
+    reading: '{{time}} · {{level}} dB',
+    noReading: '{{time}} · not measured',
+    extremes: 'From {{min}} to {{max}} dB',
+    cursor: 'Chart cursor',
+  },
+  bands: {
+    title: '1/3-octave bands',
+    view: 'Band view',
+    chart: 'Chart',
+    table: 'Table',
+    unit: 'in dB',
+    frequency: '{{frequency}} Hz',
+    spokenRow: '{{frequency}} hertz, {{level}} decibels',
+    spokenTone: '{{frequency}} hertz, {{level}} decibels, prominent tone',
+    noTones: 'No prominent tones',
+    empty: 'Too little was measured to give band levels.',
+    lockedTitle: 'See the spectrum and its tones',
+    lockedMessage: 'The bands were recorded. Premium shows them.',
+  },
+  analysis: {
+    title: 'Analysis',
+    moreValues: 'More values',
+    moreValuesHint: 'Sound exposure, C and Z levels',
+    evaluated: 'Evaluated time',
+    excluded: 'Excluded time',
+    beforeExclusions: 'A-weighted level before exclusions',
+  },
+  conditions: {
+    title: 'Conditions',
+    addTitle: 'Add conditions',
+    addHint: 'Operator, weather and distances for the report',
+  },
+} as const;
