@@ -16,9 +16,8 @@ import {
   type TimeHistoryInput,
 } from '@/core/charts/time-history-geometry';
 import { overlapsWindow } from '@/core/charts/time-window';
-import { getTraceSubscript } from '@/core/format/level-symbols';
 import { formatLevel } from '@/core/format/numbers';
-import { formatTime, getInstantMs } from '@/core/format/times';
+import { formatClockTime } from '@/core/format/times';
 import type { ExcludedRange, Measurement } from '@/core/records';
 import { useChartSize } from '@/hooks/useChartSize';
 import type { ChartViewport } from '@/hooks/useChartViewport';
@@ -59,13 +58,11 @@ export function HistoryChart(props: HistoryChartProps) {
   const { data: mediaItems } = useMediaItems(measurement.id);
   const { window } = viewport;
 
-  const formatClock = (offsetS: number) =>
-    formatTime(getInstantMs(measurement, offsetS), measurement.timeZone, 'second');
   const visibleBuckets = history.buckets.filter((bucket) => overlapsWindow(window, bucket));
   const maxDb = maxBy(visibleBuckets, 'maxDb')?.maxDb;
   const summary = t(maxDb === undefined ? 'charts.history.empty' : 'charts.history.summary', {
-    from: formatClock(window.fromS),
-    to: formatClock(window.toS),
+    from: formatClockTime(measurement, window.fromS),
+    to: formatClockTime(measurement, window.toS),
     min: formatLevel(minBy(visibleBuckets, 'minDb')?.minDb),
     max: formatLevel(maxDb),
   });
@@ -98,7 +95,7 @@ export function HistoryChart(props: HistoryChartProps) {
       </View>
       {viewport.isZoomed && <PanBar viewport={viewport} />}
       <HistoryLegend
-        traceSubscript={getTraceSubscript(measurement)}
+        weightings={measurement}
         hasLeq={leqDb !== undefined}
         hasLimit={limitDb !== undefined}
         spanKinds={excludedRanges.length > 0 ? ['excluded', ...recordedKinds] : recordedKinds}

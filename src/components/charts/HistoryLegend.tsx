@@ -4,7 +4,8 @@ import Svg from 'react-native-svg';
 import { LevelSymbol } from '@/components/levels';
 import { Row, Text } from '@/components/ui';
 import type { SpanGeometry } from '@/core/charts/time-history-geometry';
-import type { LevelSubscript } from '@/core/format/level-symbols';
+import { getTraceSubscript, type Weightings } from '@/core/format/level-symbols';
+import { spacing } from '@/theme';
 
 import { HistorySpan } from './HistorySpan';
 import { LevelLine, type LevelLineKind } from './LevelLine';
@@ -12,29 +13,30 @@ import { LevelLine, type LevelLineKind } from './LevelLine';
 const SWATCH_SIZE = 12;
 
 interface HistoryLegendProps {
-  traceSubscript: LevelSubscript;
+  weightings: Weightings;
   hasLeq: boolean;
   hasLimit: boolean;
   spanKinds: readonly SpanGeometry['kind'][];
 }
 
-export function HistoryLegend({ traceSubscript, hasLeq, hasLimit, spanKinds }: HistoryLegendProps) {
+export function HistoryLegend({ weightings, hasLeq, hasLimit, spanKinds }: HistoryLegendProps) {
   const { t } = useTranslation();
   return (
-    <Row isWrapping gap="md" style={{ rowGap: 2 }}>
+    <Row isWrapping gap="md" style={{ rowGap: spacing.xxs }}>
       <Row gap="xs">
         <LineSwatch kind="trace" />
-        <LevelSymbol subscript={traceSubscript} variant="caption" />
+        <LevelSymbol subscript={getTraceSubscript(weightings)} variant="caption" />
       </Row>
       {hasLeq && (
         <Row gap="xs">
           <LineSwatch kind="leq" />
-          <LevelSymbol subscript="Aeq" variant="caption" />
+          <LevelSymbol subscript={`${weightings.freqWeighting}eq`} variant="caption" />
         </Row>
       )}
       {hasLimit && (
         <Row gap="xs">
           <LineSwatch kind="limit" />
+<LevelSymbol subscript="Aeq" variant="caption" />
           <LegendText text={t('charts.legend.limit')} />
         </Row>
       )}

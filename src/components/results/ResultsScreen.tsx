@@ -4,6 +4,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CalibrationCard } from '@/components/calibration/CalibrationCard';
+import { DriftNotice } from '@/components/calibration/DriftNotice';
 import { InterruptionNotice } from '@/components/live/InterruptionNotice';
 import { Button, EqualRow, ListGroup, NavBar, Notice, Screen, Section, SplitView } from '@/components/ui';
 import type { Measurement } from '@/core/records';
@@ -40,6 +42,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <InterruptionNotice measurement={measurement} />
+        <DriftNotice measurement={measurement} />
         {results?.isLowerBound && (
           <Notice
             tone="danger"
@@ -68,7 +71,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
               )}
             </>
           }
-          end={<ConditionsSection metadata={measurement.metadata} onEdit={openEdit} />}
+          end={<><CalibrationCard measurement={measurement} /><ConditionsSection metadata={measurement.metadata} onEdit={openEdit} /></>}
         />
       </View>
     </Screen>

@@ -21,7 +21,7 @@ export const charts = {
     pause: 'Paused',
     gap: 'No signal',
     overload: 'Overload',
-    limit: 'Limit',
+    limit: 'limit',
   },
   tones_one: 'Prominent tone at {{frequencies}} Hz',
   tones_other: 'Prominent tones at {{frequencies}} Hz',

@@ -1,6 +1,5 @@
 export const edit = {
   title: 'Edit measurement',
-  saved: 'Changes saved',
   details: 'Details',
   conditions: 'Conditions',
   fields: {
@@ -9,12 +8,13 @@ export const edit = {
     weather: 'Weather',
     windSpeedMps: 'Wind speed',
     temperatureC: 'Temperature',
-    heightM: 'Height above ground',
+    heightM: 'Height',
     distanceM: 'Distance to source',
     freeText: 'Remarks',
     limitDb: 'Limit',
   },
-  limitHint: 'Optional. The A-weighted equivalent level is compared with it.',
+  limitHint: 'Compared with the A-weighted equivalent level',
+  heightHint: 'Height is that of the microphone above the ground.',
   ranges: {
     title: 'Excluded ranges',
     hint: 'Drag across the chart to exclude',
@@ -24,6 +24,7 @@ export const edit = {
     addReason: 'Add a reason',
     remove: 'Remove the range {{times}}',
     coversAll: 'These ranges cover the whole measurement. Leave part of it in.',
+    outside: 'A range lies outside the measurement.',
     needsPremium: 'Changing excluded ranges needs Premium.',
   },
   rangeSheet: {
@@ -32,13 +33,14 @@ export const edit = {
     timeBase: 'Times as',
     elapsed: 'Elapsed time',
     clock: 'Clock time',
-    from: 'From',
-    to: 'To',
+    fromS: 'From',
+    toS: 'To',
     bounds: 'The measurement runs from {{from}} to {{to}}.',
     reason: 'Reason',
     reasonPlaceholder: 'Printed in the report',
     invalidTime: 'Enter a time such as {{example}}',
     outside: 'Enter {{from}} to {{to}}',
     reversed: 'Enter a time after From',
+    coversAll: 'Leave part of the measurement in',
   },
 } as const;

@@ -1,6 +1,7 @@
 export const results = {
   title: 'Results',
   export: 'Export',
+  openProject: 'Go to project',
   inProgress: {
     title: 'Still measuring',
     message: 'The results appear here when the measurement has stopped.',
