@@ -14,7 +14,9 @@ export default function EditMeasurementRoute() {
     <EndedMeasurementScreen measurementId={measurementId} title={t('edit.title')}>
       {(measurement) => (
         <QueryScreen query={settingsQuery} title={t('edit.title')}>
-          {({ units }) => <EditScreen key={measurement.id} measurement={measurement} units={units} />}
+          {({ units }) => (
+            <EditScreen key={measurement.id} measurement={measurement} units={units} />
+          )}
         </QueryScreen>
       )}
     </EndedMeasurementScreen>

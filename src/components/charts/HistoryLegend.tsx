@@ -36,7 +36,7 @@ export function HistoryLegend({ weightings, hasLeq, hasLimit, spanKinds }: Histo
       {hasLimit && (
         <Row gap="xs">
           <LineSwatch kind="limit" />
-<LevelSymbol subscript="Aeq" variant="caption" />
+          <LevelSymbol subscript="Aeq" variant="caption" />
           <LegendText text={t('charts.legend.limit')} />
         </Row>
       )}

@@ -2,7 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { goBack, NavBar, NavBarButton, Screen, SplitView, useUnsavedChangesGuard } from '@/components/ui';
+import {
+  goBack,
+  NavBar,
+  NavBarButton,
+  Screen,
+  SplitView,
+  useUnsavedChangesGuard,
+} from '@/components/ui';
 import type { Measurement, UnitSystem } from '@/core/records';
 import { useSaveMeasurementEdits } from '@/hooks/useMeasurementEdits';
 import {
@@ -16,7 +23,13 @@ import { showToast } from '@/lib/toast';
 import { ConditionFields, DetailFields } from './EditFields';
 import { ExclusionsSection } from './ExclusionsSection';
 
-export function EditScreen({ measurement, units }: { measurement: Measurement; units: UnitSystem }) {
+export function EditScreen({
+  measurement,
+  units,
+}: {
+  measurement: Measurement;
+  units: UnitSystem;
+}) {
   const { t } = useTranslation();
   const saveEdits = useSaveMeasurementEdits(measurement.id);
   const { control, handleSubmit, formState } = useForm({

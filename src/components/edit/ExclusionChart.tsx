@@ -53,7 +53,9 @@ export function ExclusionChart(props: ExclusionChartProps) {
           overview={sampleHistory.overview}
           history={history}
           viewport={viewport}
-          tool={isLocked ? lockedTool : createExclusionTool({ ...selection, spanS, window, onChange })}
+          tool={
+            isLocked ? lockedTool : createExclusionTool({ ...selection, spanS, window, onChange })
+          }
           excludedRanges={ranges}
           header={
             <>

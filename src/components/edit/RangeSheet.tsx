@@ -9,6 +9,7 @@ import {
   createRangeSchema,
   formatMeasurementBounds,
   type RangeFormContext,
+  type RangeFormValues,
 } from '@/lib/measurements/range-form';
 import {
   formatRangeTime,
@@ -45,7 +46,11 @@ function RangeForm({
 }: RangeFormProps & { onDirtyChange(isDirty: boolean): void }) {
   const { t } = useTranslation();
   const { measurement, range } = context;
-  const { control, handleSubmit, getValues, setValue, clearErrors, formState } = useForm({
+  const { control, handleSubmit, getValues, setValue, clearErrors, formState } = useForm<
+    RangeFormValues,
+    unknown,
+    ExcludedRange
+  >({
     resolver: zodResolver(createRangeSchema(context)),
     defaultValues: {
       timeBase: 'elapsed',

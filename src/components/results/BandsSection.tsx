@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { BandChart } from '@/components/charts/BandChart';
 import { TonePill } from '@/components/charts/TonePill';
 import { LevelSymbol } from '@/components/levels';
-import { Card, ListGroup, ListRow, Notice, Row, Section, SegmentedControl, Text } from '@/components/ui';
+import {
+  Card,
+  ListGroup,
+  ListRow,
+  Notice,
+  Row,
+  Section,
+  SegmentedControl,
+  Text,
+} from '@/components/ui';
 import { findTones } from '@/core/assessment';
 import type { BandLevel, Measurement } from '@/core/records';
 import { usePremiumGate } from '@/hooks/usePremiumGate';

@@ -26,7 +26,11 @@ export function HistorySection({ measurement, ref }: HistorySectionProps) {
     <Section title={t('results.history.title')}>
       <SampleHistoryState measurement={measurement}>
         {(sampleHistory) => (
-          <HistoryCard measurement={measurement} sampleHistory={sampleHistory} viewport={viewport} />
+          <HistoryCard
+            measurement={measurement}
+            sampleHistory={sampleHistory}
+            viewport={viewport}
+          />
         )}
       </SampleHistoryState>
     </Section>

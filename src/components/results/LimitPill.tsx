@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui';
-import { compareWithLimit, type LimitOutcome } from '@/core/assessment';
+import { getLimitExcessDb, getLimitOutcome, type LimitOutcome } from '@/core/assessment';
 import { formatLevel } from '@/core/format/numbers';
 import type { Measurement } from '@/core/records';
 import type { Tone } from '@/theme';
@@ -18,9 +18,10 @@ const OUTCOME_TONES: Record<LimitOutcome, Tone> = {
 export function LimitPill({ measurement: { results, limitDb } }: { measurement: Measurement }) {
   const { t } = useTranslation();
   if (limitDb === undefined || results?.laeq === undefined) return null;
-  const { outcome, marginDb } = compareWithLimit(results.laeq, limitDb, results.isLowerBound);
+  const excessDb = getLimitExcessDb(results.laeq, limitDb);
+  const outcome = getLimitOutcome(excessDb, results.isLowerBound);
   const label = t(`results.limit.${outcome}`, {
-    margin: formatLevel(marginDb),
+    margin: formatLevel(Math.abs(excessDb)),
     limit: formatLevel(limitDb),
   });
   return <Pill tone={OUTCOME_TONES[outcome]} isUppercase={false} label={label} />;

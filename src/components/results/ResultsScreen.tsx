@@ -7,7 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { CalibrationCard } from '@/components/calibration/CalibrationCard';
 import { DriftNotice } from '@/components/calibration/DriftNotice';
 import { InterruptionNotice } from '@/components/live/InterruptionNotice';
-import { Button, EqualRow, ListGroup, NavBar, Notice, Screen, Section, SplitView } from '@/components/ui';
+import {
+  Button,
+  EqualRow,
+  ListGroup,
+  NavBar,
+  Notice,
+  Screen,
+  Section,
+  SplitView,
+} from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import { spacing } from '@/theme';
 
@@ -71,7 +80,12 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
               )}
             </>
           }
-          end={<><CalibrationCard measurement={measurement} /><ConditionsSection metadata={measurement.metadata} onEdit={openEdit} /></>}
+          end={
+            <>
+              <CalibrationCard measurement={measurement} />
+              <ConditionsSection metadata={measurement.metadata} onEdit={openEdit} />
+            </>
+          }
         />
       </View>
     </Screen>

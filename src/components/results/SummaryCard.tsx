@@ -37,7 +37,9 @@ export function SummaryCard({ measurement }: { measurement: Measurement }) {
           <DeviceClassBadge deviceClass={measurement.deviceClass} />
         </Row>
         <Text variant="caption" color="textMuted">
-          {[formatTimeSpan(measurement, 'minute'), excludedText].filter(Boolean).join(' · ')}
+          {[formatTimeSpan(measurement, measurement.spanS), excludedText]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         {measurement.deviceClass === 'indicative' && (
           <Text variant="caption" color="warning">
@@ -51,7 +53,10 @@ export function SummaryCard({ measurement }: { measurement: Measurement }) {
       </Column>
       <MetricGrid>
         {metrics.slice(0, 3)}
-        <Metric label={t('results.summary.duration')} value={formatElapsed(measurement.durationS)} />
+        <Metric
+          label={t('results.summary.duration')}
+          value={formatElapsed(measurement.durationS)}
+        />
         {metrics.slice(3, 6)}
         <Metric
           label={t('results.summary.overloads')}

@@ -14,3 +14,12 @@ export function getLimitExcessDb(laeqDb: number, limitDb: number): number {
 export function isLimitExceeded(laeqDb: number | undefined, limitDb: number | undefined): boolean {
   return laeqDb !== undefined && limitDb !== undefined && getLimitExcessDb(laeqDb, limitDb) > 0;
 }
+
+export type LimitOutcome = 'exceeded' | 'exceededAtLeast' | 'unknown' | 'equal' | 'met';
+
+/** A lower bound can prove that a limit is exceeded, but not that it is met. */
+export function getLimitOutcome(excessDb: number, isLowerBound: boolean): LimitOutcome {
+  if (excessDb > 0) return isLowerBound ? 'exceededAtLeast' : 'exceeded';
+  if (isLowerBound) return 'unknown';
+  return excessDb === 0 ? 'equal' : 'met';
+}

@@ -1,8 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import range from 'lodash/range';
 
-import { formatTime, getInstantMs, getUtcOffsetMs } from '@/core/format/times';
-import type { Measurement } from '@/core/records';
+import { formatTime, getInstantMs, getUtcOffsetMs, type SiteClock } from '@/core/format/times';
 
 import { type AxisLabel, estimateLabelWidth, type PlotArea } from './plot-area';
 import { getWindowLengthS, type TimeWindow } from './time-window';
@@ -17,8 +16,6 @@ const TICK_STEPS_S = [
 ];
 // Leaves room for a label at the edge, which is shifted inward by up to half its width.
 const TICK_SPACING_RATIO = 1.6;
-
-export type SiteClock = Pick<Measurement, 'startedAt' | 'timeZone'>;
 
 export interface TimeScale {
   getX(offsetS: number): number;

@@ -3,12 +3,13 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import round from 'lodash/round';
 
+import type { SiteClock } from '@/core/format/times';
 import type { ExcludedRange, MediaItem } from '@/core/records';
 
 import type { History, HistoryBucket, HistorySpan } from './history';
 import { createLevelAxis, getLevelDomain, type LevelAxis, type LevelDomain } from './level-axis';
 import { type AxisLabel, type ChartSize, getPlotArea, type PlotArea } from './plot-area';
-import { createTimeScale, getTimeLabels, type SiteClock, type TimeScale } from './time-axis';
+import { createTimeScale, getTimeLabels, type TimeScale } from './time-axis';
 import { isInWindow, overlapsWindow, type TimeWindow } from './time-window';
 
 export const MARKER_ICON_SIZE = 14;

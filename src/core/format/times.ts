@@ -1,6 +1,8 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
+import type { Measurement } from '@/core/records';
+
 // Time zones change their offset only at a quarter-hour of UTC.
 const OFFSET_PERIOD_MS = 15 * 60 * 1000;
 
@@ -13,6 +15,8 @@ const TIME_PATTERNS = {
   second: 'HH:mm:ss',
   utcOffset: "'UTC'xxx",
 };
+
+export type SiteClock = Pick<Measurement, 'startedAt' | 'timeZone'>;
 
 export type TimeStyle = keyof typeof TIME_PATTERNS;
 
@@ -45,4 +49,26 @@ export function createUtcOffsetLookup(timeZone: string): (instantMs: number) => 
     offsetsMs.set(periodIndex, offsetMs);
     return offsetMs;
   };
+}
+
+/** Formats the instant at offsetS on the clock of the measurement's site. */
+export function formatOffset(siteClock: SiteClock, offsetS: number, style: TimeStyle): string {
+  return formatTime(getInstantMs(siteClock, offsetS), siteClock.timeZone, style);
+}
+
+/** Returns "22:00:42", with the day in front when it is not the day of the start. */
+export function formatClockTime(siteClock: SiteClock, offsetS: number): string {
+  const time = formatOffset(siteClock, offsetS, 'second');
+  const day = formatOffset(siteClock, offsetS, 'dayMonth');
+  return day === formatOffset(siteClock, 0, 'dayMonth') ? time : `${day} ${time}`;
+}
+
+/** Returns "10 Jan 2027, 21:55–22:10", with the second day where the span crosses midnight. */
+export function formatTimeSpan(siteClock: SiteClock, spanS: number): string {
+  const [start, end] = [0, spanS].map((offsetS) => ({
+    date: formatOffset(siteClock, offsetS, 'date'),
+    time: formatOffset(siteClock, offsetS, spanS < 60 ? 'second' : 'minute'),
+  }));
+  const separator = start.date === end.date ? '–' : ` – ${end.date}, `;
+  return `${start.date}, ${start.time}${separator}${end.time}`;
 }

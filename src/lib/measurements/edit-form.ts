@@ -57,14 +57,12 @@ export function createEditSchema({ metadata, spanS }: Measurement, units: UnitSy
         .array(excludedRangeSchema)
         .refine((ranges) => !coversWholeSpan(ranges, spanS), t('edit.ranges.coversAll')),
     })
-    .transform(
-      ({ name, limitDb, excludedRanges, ...editedMetadata }): MeasurementEdits => ({
-        name,
-        limitDb,
-        excludedRanges,
-        metadata: editedMetadata,
-      }),
-    );
+    .transform(({ name, limitDb, excludedRanges, ...editedMetadata }): MeasurementEdits => ({
+      name,
+      limitDb,
+      excludedRanges,
+      metadata: editedMetadata,
+    }));
 }
 
 /** Numbers are text in the display unit. */

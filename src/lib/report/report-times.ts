@@ -2,20 +2,8 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 
-import { formatTime, getInstantMs, type TimeStyle } from '@/core/format/times';
+import { formatOffset, getInstantMs } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
-
-/** Formats the instant at offsetS on the clock of the measurement's site. */
-export function formatOffset(measurement: Measurement, offsetS: number, style: TimeStyle): string {
-  return formatTime(getInstantMs(measurement, offsetS), measurement.timeZone, style);
-}
-
-/** Returns "22:00:42", with the day in front when it is not the day of the start. */
-export function formatClockTime(measurement: Measurement, offsetS: number): string {
-  const time = formatOffset(measurement, offsetS, 'second');
-  const day = formatOffset(measurement, offsetS, 'dayMonth');
-  return day === formatOffset(measurement, 0, 'dayMonth') ? time : `${day} ${time}`;
-}
 
 /** Returns "10 Jan 2027, 21:55:00–22:10:00 (UTC+00:00)", or both ends in full when they differ. */
 export function formatMeasurementPeriod(measurement: Measurement): string {

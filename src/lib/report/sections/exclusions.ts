@@ -1,12 +1,12 @@
 import sortBy from 'lodash/sortBy';
 
 import { formatDuration } from '@/core/format/durations';
+import { formatClockTime } from '@/core/format/times';
 import { t } from '@/i18n';
 
 import { isLongTable, renderSection, renderTable, renderTypedText } from '../markup/blocks';
 import type { Content } from '../markup/html';
 import type { ReportEntry } from '../report-data';
-import { formatClockTime } from '../report-times';
 
 export function renderExclusions({ measurement }: ReportEntry): Content {
   if (measurement.excludedRanges.length === 0) return undefined;

@@ -1,4 +1,4 @@
-import { getLimitExcessDb } from '@/core/assessment';
+import { getLimitExcessDb, getLimitOutcome } from '@/core/assessment';
 import { formatLevel } from '@/core/format/numbers';
 import { t } from '@/i18n';
 
@@ -9,11 +9,7 @@ import type { ReportEntry } from '../report-data';
 
 function describeMargin(excessDb: number, isLowerBound: boolean): string {
   const margin = formatLevel(Math.abs(excessDb));
-  if (excessDb > 0) {
-    return t(isLowerBound ? 'report.limit.exceededAtLeast' : 'report.limit.exceeded', { margin });
-  }
-  if (isLowerBound) return t('report.limit.unknown');
-  return excessDb === 0 ? t('report.limit.equal') : t('report.limit.met', { margin });
+  return t(`report.limit.${getLimitOutcome(excessDb, isLowerBound)}`, { margin });
 }
 
 export function renderLimit({ measurement: { results }, limitDb }: ReportEntry): Content {

@@ -1,14 +1,13 @@
 import chunk from 'lodash/chunk';
 
 import { formatCoordinates } from '@/core/format/numbers';
-import { formatTime } from '@/core/format/times';
+import { formatClockTime, formatTime } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 import { t } from '@/i18n';
 
 import { isLongTable, renderSection, renderTable, renderTypedText } from '../markup/blocks';
 import { type Content, html, type Html } from '../markup/html';
 import type { ReportEntry, ReportMediaItem } from '../report-data';
-import { formatClockTime } from '../report-times';
 
 const PHOTOS_PER_ROW = 2;
 

@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 import { formatElapsed } from '@/core/format/durations';
 import { getSummaryLevels } from '@/core/format/level-symbols';
 import { formatLevel } from '@/core/format/numbers';
+import { formatOffset } from '@/core/format/times';
 import { t } from '@/i18n';
 
 import {
@@ -17,7 +18,6 @@ import { type Content, html, type Html } from '../markup/html';
 import { renderSymbol } from '../markup/symbols';
 import { getQualifications } from '../qualifications';
 import type { ReportData, ReportEntry } from '../report-data';
-import { formatOffset } from '../report-times';
 
 function getColumns(): Column[] {
   return [
