@@ -1,15 +1,11 @@
+import isEqual from 'lodash/isEqual';
+
 import { FIELD_COUNT, RecordField } from '@/core/sample-file';
 
 import { BlockClassifier, BlockUse } from './block-classifier';
 import { decodeEnergy, toLevelDb } from './decibels';
 import { evaluateMinutes } from './evaluate-minutes';
-import {
-  type BlockRange,
-  containsBlocks,
-  mergeRanges,
-  overlapsBlocks,
-  type TimeRange,
-} from './excluded-ranges';
+import { type BlockRange, containsBlocks, mergeRanges, type TimeRange } from './excluded-ranges';
 import { Total } from './level-totals';
 import { getMinuteBlocks } from './minute-grid';
 import type { SampleSource } from './sample-source';
@@ -28,6 +24,8 @@ interface PreviewMinute {
   /** blocks and the block before them: a break there removes the first block from Leq. */
   context: BlockRange;
   unexcludedSum: EnergySum;
+  /** The latest sum from the records, so that a drag rereads only the minutes that it changes. */
+  cached?: { ranges: BlockRange[]; sum: EnergySum };
 }
 
 const EMPTY_SUM: EnergySum = { energy: 0, blockCount: 0 };
@@ -49,15 +47,14 @@ function sumRecords(
   return sum;
 }
 
-function sumMinute(
-  source: SampleSource,
-  minute: PreviewMinute,
-  ranges: readonly BlockRange[],
-  nextRange: BlockRange | undefined,
-): EnergySum {
-  if (!nextRange || !overlapsBlocks(nextRange, minute.context)) return minute.unexcludedSum;
-  if (containsBlocks(nextRange, minute.blocks)) return EMPTY_SUM;
-  return sumRecords(source, minute, ranges);
+/** ranges are the excluded ranges that overlap minute.context. */
+function sumMinute(source: SampleSource, minute: PreviewMinute, ranges: BlockRange[]): EnergySum {
+  if (ranges.length === 0) return minute.unexcludedSum;
+  if (containsBlocks(ranges[0], minute.blocks)) return EMPTY_SUM;
+  if (!minute.cached || !isEqual(minute.cached.ranges, ranges)) {
+    minute.cached = { ranges, sum: sumRecords(source, minute, ranges) };
+  }
+  return minute.cached.sum;
 }
 
 export function* prepareLaeqPreview(
@@ -77,10 +74,12 @@ export function* prepareLaeqPreview(
   return (excludedRanges) => {
     const ranges = mergeRanges(excludedRanges);
     const total = { ...EMPTY_SUM };
-    let rangeIndex = 0;
+    let firstRange = 0;
+    let endRange = 0;
     for (const minute of minutes) {
-      while (ranges[rangeIndex]?.toIndex <= minute.context.fromIndex) rangeIndex++;
-      const { energy, blockCount } = sumMinute(source, minute, ranges, ranges[rangeIndex]);
+      while (ranges[firstRange]?.toIndex <= minute.context.fromIndex) firstRange++;
+      while (ranges[endRange]?.fromIndex < minute.context.toIndex) endRange++;
+      const { energy, blockCount } = sumMinute(source, minute, ranges.slice(firstRange, endRange));
       total.energy += energy;
       total.blockCount += blockCount;
     }

@@ -105,6 +105,11 @@ describe('exclusions', () => {
     },
   );
 
+  it('leaves the excluded half out of the sparkline', async () => {
+    const { results } = await compute(HALVES, { excludedRanges: [{ fromS: 30, toS: 60 }] });
+    expect(results.sparklineDb).toEqual([...Array(16).fill(60), ...Array(16).fill(null)]);
+  });
+
   it('reports the LAeq before exclusions', async () => {
     const original = await compute(HALVES);
     const { results } = await compute(HALVES, { excludedRanges: [{ fromS: 30, toS: 60 }] });

@@ -1,6 +1,6 @@
 // Paths in Services.dataFiles.
 
-/** Holds the measurement's sample file, summary file and photos. */
+/** Holds the measurement's sample file, minute files and photos. */
 export function getMeasurementDirectory(measurementId: string): string {
   return `measurements/${measurementId}`;
 }

@@ -1,0 +1,50 @@
+import { alignRange, coversWholeSpan, findRangeProblem, mergeRanges } from './excluded-ranges';
+
+const createRange = (fromS: number, toS: number) => ({ fromS, toS });
+
+describe('alignRange', () => {
+  it('extends a range outward to whole blocks and keeps its reason', () => {
+    expect(alignRange({ fromS: 1.1, toS: 2.01, reason: 'Lorry' })).toEqual({
+      fromS: 1,
+      toS: 2.125,
+      reason: 'Lorry',
+    });
+  });
+});
+
+describe('mergeRanges', () => {
+  it('sorts ranges and joins those that overlap, touch or contain each other', () => {
+    const ranges = [createRange(9, 10), createRange(4, 5), createRange(1, 4), createRange(2, 3)];
+    expect(mergeRanges(ranges)).toEqual([
+      { fromIndex: 8, toIndex: 40 },
+      { fromIndex: 72, toIndex: 80 },
+    ]);
+  });
+});
+
+describe('findRangeProblem', () => {
+  it.each([
+    [0, 60, undefined],
+    [-1, 10, 'outside'],
+    [50, 60.1, 'outside'],
+    [NaN, 10, 'outside'],
+    [20, 10, 'reversed'],
+    [10, 10, 'reversed'],
+  ])('finds in %d s to %d s of 60 s: %s', (fromS, toS, expected) => {
+    expect(findRangeProblem({ fromS, toS }, 60)).toBe(expected);
+  });
+});
+
+describe('coversWholeSpan', () => {
+  it('is true for ranges that cover the span only together', () => {
+    expect(coversWholeSpan([createRange(30, 60), createRange(0, 35)], 60)).toBe(true);
+  });
+
+  it('is true when only the block after a range remains', () => {
+    expect(coversWholeSpan([createRange(0, 59.875)], 60)).toBe(true);
+  });
+
+  it('is false when one block remains for Leq', () => {
+    expect(coversWholeSpan([createRange(0.125, 60)], 60)).toBe(false);
+  });
+});
