@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import type { FakeAudioInput } from '../stand-ins/fake-audio-input';
 import { convertDbToAmplitude, type Signal } from '../stand-ins/signals';
 import { SIMULATED_INPUTS } from '../stand-ins/simulated-inputs';
@@ -31,13 +33,15 @@ async function openComputerMicrophone(onSamples: (samples: Float32Array) => void
 
 /** Switches audioInput between a generated signal, a WAV file and the computer's microphone. */
 export function createAudioSource(audioInput: FakeAudioInput, getFullScaleDb: () => number) {
+  const sourceStore = createStore(() => ({ sourceName: '' }));
   let closeMicrophone: (() => void) | undefined;
   const getGain = () => convertDbToAmplitude(getFullScaleDb());
 
-  function playSignal(signal: Signal | undefined): void {
+  function playSignal(sourceName: string, signal: Signal | undefined): void {
     closeMicrophone?.();
     closeMicrophone = undefined;
     audioInput.signal = signal;
+    sourceStore.setState({ sourceName });
   }
 
   function deliverMicrophoneSamples(samples: Float32Array): void {
@@ -47,16 +51,20 @@ export function createAudioSource(audioInput: FakeAudioInput, getFullScaleDb: ()
   }
 
   return {
+    sourceStore,
     playSignal,
     /** Loops the file's first channel, from its start in each capture. */
     async playWavFile(file: File): Promise<void> {
       const decoder = new OfflineAudioContext({ length: 1, sampleRate: SAMPLE_RATE });
       const samples = (await decoder.decodeAudioData(await file.arrayBuffer())).getChannelData(0);
-      playSignal((timeS) => getGain() * samples[Math.round(timeS * SAMPLE_RATE) % samples.length]);
+      playSignal(
+        file.name,
+        (timeS) => getGain() * samples[Math.round(timeS * SAMPLE_RATE) % samples.length],
+      );
     },
     async playComputerMicrophone(): Promise<void> {
       const close = await openComputerMicrophone(deliverMicrophoneSamples);
-      playSignal(undefined);
+      playSignal('computer microphone', undefined);
       closeMicrophone = close;
     },
   };

@@ -58,7 +58,7 @@ export async function createPreview() {
     settingsStore.setState(changes);
     applySettings(services, changes);
     if ('signal' in changes || 'levelDb' in changes || 'frequencyHz' in changes) {
-      audioSource.playSignal(createPreviewSignal(getSettings()));
+      audioSource.playSignal('generated signal', createPreviewSignal(getSettings()));
     }
   }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { pickFile } from '../browser/browser-documents';
 import type { Preview } from '../browser/preview';
@@ -10,6 +11,7 @@ export function DevPanel({ preview }: { preview: Preview }) {
   const [runningLabel, setRunningLabel] = useState<string>();
   const { audioSource, configure } = preview;
   const { audioInput } = preview.services;
+  const { sourceName } = useStore(audioSource.sourceStore);
 
   async function runAction(label: string, action: () => unknown): Promise<void> {
     setErrorMessage(undefined);
@@ -50,6 +52,7 @@ export function DevPanel({ preview }: { preview: Preview }) {
       {renderButton('Reset everything', preview.reset)}
 
       <h2>Sound</h2>
+      <output>Playing: {sourceName}</output>
       {renderField('Input', 'input')}
       {renderField('Signal', 'signal')}
       {renderField('Level, dB', 'levelDb')}

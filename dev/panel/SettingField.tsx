@@ -1,4 +1,5 @@
 import lowerCase from 'lodash/lowerCase';
+import { useState } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
@@ -14,6 +15,8 @@ interface SettingFieldProps {
 /** A menu for an enum setting, otherwise a number input. */
 export function SettingField({ preview, name, label }: SettingFieldProps) {
   const value = useStore(preview.settingsStore, (settings) => settings[name]);
+  // Holds text that is not a number yet, such as an emptied field.
+  const [draftText, setDraftText] = useState<string>();
   const schema = previewSettingsSchema.shape[name].unwrap();
 
   function changeValue(nextValue: string | number): void {
@@ -35,8 +38,12 @@ export function SettingField({ preview, name, label }: SettingFieldProps) {
         <input
           type="number"
           step="any"
-          value={value}
-          onChange={(event) => changeValue(event.target.valueAsNumber)}
+          value={draftText ?? value}
+          onChange={({ target }) => {
+            setDraftText(target.value);
+            changeValue(target.valueAsNumber);
+          }}
+          onBlur={() => setDraftText(undefined)}
         />
       )}
     </label>

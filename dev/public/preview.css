@@ -22,9 +22,10 @@ body {
   scrollbar-width: none;
 }
 
-/* SVG text uses the system font on a phone, but a serif font in a browser. */
-#root svg {
-  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
+/* A phone draws these in the font of all other text; a browser picks another. */
+#root svg,
+#root [role='tablist'] * {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif !important;
 }
 
 .workbench,
