@@ -3,7 +3,9 @@ import { useState } from 'react';
 
 import type { IntervalLengthMin } from '@/core/assessment';
 import { type ExportChoices, resolveTemplate } from '@/lib/export/export-choices';
+import { findConcerns } from '@/lib/export/readiness';
 import type { ReportRequest } from '@/lib/report/build-report';
+import { useDependencies } from '@/providers/DependenciesProvider';
 
 import { usePremiumGate } from './usePremiumGate';
 
@@ -15,6 +17,7 @@ export interface InitialSelection {
 
 /** Holds what the user has chosen on Export. */
 export function useExportRequest(choices: ExportChoices, initial: InitialSelection) {
+  const { clock } = useDependencies();
   const { runGated } = usePremiumGate();
   const allIds = choices.measurements.map(({ id }) => id);
   const [templateId, setTemplateId] = useState(initial.templateId);
@@ -32,6 +35,7 @@ export function useExportRequest(choices: ExportChoices, initial: InitialSelecti
 
   return {
     request,
+    concerns: findConcerns(request.measurements, choices.calibrations, clock.getNow().getTime()),
     setIntervalLengthMin,
     selectTemplate: (id: string) =>
       runGated({ type: 'useTemplate', templateId: id }, () => setTemplateId(id)),

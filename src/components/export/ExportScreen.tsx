@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { NavBar, Screen, SegmentedControl } from '@/components/ui';
+import { NavBar, NavBarButton, Screen, SegmentedControl } from '@/components/ui';
 import { type InitialSelection, useExportRequest } from '@/hooks/useExportRequest';
 import { useExportTask } from '@/hooks/useExportTask';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -34,16 +35,27 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
   const { runGated } = usePremiumGate();
   const [view, setView] = useState<(typeof VIEWS)[number]>('contents');
   const [isCsvSheetOpen, setIsCsvSheetOpen] = useState(false);
-  const { request, ...actions } = useExportRequest(choices, initial);
+  const { request, concerns, ...actions } = useExportRequest(choices, initial);
   const showsPreview = isWide || view === 'preview';
   const preview = useReportPreview(request, showsPreview && isFocused);
   const task = useExportTask();
+  const contentsRef = useRef<ScrollView>(null);
+  const hasSelection = request.measurements.length > 0;
+
+  const concernsButton = concerns.length > 0 && (isWide || view === 'contents') && (
+    <NavBarButton
+      icon={TriangleAlert}
+      label={String(concerns.length)}
+      aria-label={t('exporting.readiness.concernCount', { count: concerns.length })}
+      onPress={() => contentsRef.current?.scrollToEnd()}
+    />
+  );
 
   const isPreviewCurrent = showsPreview && preview.query.isSuccess && !preview.query.isFetching;
   const footer = (
     <ExportFooter
       task={task}
-      hasSelection={request.measurements.length > 0}
+      hasSelection={hasSelection}
       onSharePdf={() => task.sharePdf(request, isPreviewCurrent ? preview.query.data : undefined)}
       onShareCsv={() => runGated({ type: 'exportCsv' }, () => setIsCsvSheetOpen(true))}
     />
@@ -51,7 +63,7 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
 
   return (
     <Screen
-      header={<NavBar title={t('exporting.title')} />}
+      header={<NavBar title={t('exporting.title')} trailing={concernsButton} />}
       footer={footer}
       width="wide"
       isScrollable={false}
@@ -69,7 +81,11 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
       )}
       <View style={styles.panes}>
         {(isWide || view === 'contents') && (
-          <ScrollView style={isWide && styles.sidebar} contentContainerStyle={styles.contents}>
+          <ScrollView
+            ref={contentsRef}
+            style={isWide && styles.sidebar}
+            contentContainerStyle={styles.contents}
+          >
             <TemplatePicker
               templates={choices.templates}
               request={request}
@@ -82,15 +98,11 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
               onToggle={actions.toggleMeasurement}
               onSelectAll={actions.setAllSelected}
             />
-            <ReadinessList choices={choices} measurements={request.measurements} />
+            {hasSelection && <ReadinessList concerns={concerns} units={choices.units} />}
           </ScrollView>
         )}
         {showsPreview && (
-          <PreviewPane
-            preview={preview}
-            hasSelection={request.measurements.length > 0}
-            isInset={isWide}
-          />
+          <PreviewPane preview={preview} hasSelection={hasSelection} isInset={isWide} />
         )}
       </View>
       <CsvSheet

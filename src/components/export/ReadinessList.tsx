@@ -11,16 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { openCalibration } from '@/components/calibration/open-calibration';
 import { type IconComponent, ListGroup, ListRow, Section, Sheet, Text } from '@/components/ui';
 import { MAX_DRIFT_DB } from '@/core/calibration/tolerances';
-import type { Measurement } from '@/core/records';
+import type { Measurement, UnitSystem } from '@/core/records';
 import { formatQuantity } from '@/core/units';
-import type { ExportChoices } from '@/lib/export/export-choices';
-import {
-  type Concern,
-  type ConcernKind,
-  findConcerns,
-  MAX_WIND_SPEED_MPS,
-} from '@/lib/export/readiness';
-import { useDependencies } from '@/providers/DependenciesProvider';
+import { type Concern, type ConcernKind, MAX_WIND_SPEED_MPS } from '@/lib/export/readiness';
 import type { Tone } from '@/theme';
 
 const APPEARANCES: Record<ConcernKind, { icon: IconComponent; tone: Tone }> = {
@@ -41,22 +34,20 @@ function openRemedy(kind: ConcernKind, { id }: Measurement): void {
 }
 
 interface ReadinessListProps {
-  choices: ExportChoices;
-  measurements: readonly Measurement[];
+  concerns: readonly Concern[];
+  units: UnitSystem;
 }
 
 /** Lists what a reviewer would question, each with a link to where it is dealt with. */
-export function ReadinessList({ choices, measurements }: ReadinessListProps) {
+export function ReadinessList({ concerns, units }: ReadinessListProps) {
   const { t } = useTranslation();
-  const { clock } = useDependencies();
-  const [openConcern, setOpenConcern] = useState<Concern>();
-  if (measurements.length === 0) return null;
 
-  const concerns = findConcerns(measurements, choices.calibrations, clock.getNow().getTime());
+  const [openConcern, setOpenConcern] = useState<Concern>();
+
   const getTitle = ({ kind }: Concern) =>
     t(`exporting.readiness.concerns.${kind}.title`, {
       driftLimit: MAX_DRIFT_DB,
-      windLimit: formatQuantity(MAX_WIND_SPEED_MPS, 'speed', choices.units),
+      windLimit: formatQuantity(MAX_WIND_SPEED_MPS, 'speed', units),
     });
 
   function renderConcern(concern: Concern) {

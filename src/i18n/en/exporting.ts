@@ -12,7 +12,7 @@ export const exporting = {
     title: 'Template',
     descriptions: {
       short: 'Levels, chart, position and calibration',
-      full: 'Adds cover, bands, intervals, conditions, photos and notes',
+      full: 'Cover, bands, photos and every other section',
     },
     custom_one: 'Your template, {{count}} section',
     custom_other: 'Your template, {{count}} sections',
@@ -32,13 +32,15 @@ export const exporting = {
   },
   readiness: {
     title: 'Ready to report?',
+    concernCount_one: '{{count}} point to review',
+    concernCount_other: '{{count}} points to review',
     ready: 'Ready to report',
     readyDetail: 'No drift, overload, strong wind or missing conditions',
     footnote: 'A reviewer may ask about these. You can share the report as it is.',
     measurementCount: '{{count}} measurements',
     concerns: {
       drift: { title: 'Calibration drift above {{driftLimit}} dB', action: 'Review' },
-      overload: { title: 'Overload: levels are lower bounds', action: 'Exclude' },
+      overload: { title: 'Overload: levels are lower bounds', action: 'Review' },
       postCalibrationDue: { title: 'No calibration check afterwards', action: 'Check' },
       postCalibrationMissed: { title: 'No calibration check within 24 h', action: 'Explain' },
       wind: { title: 'Wind above {{windLimit}}', action: 'Review' },

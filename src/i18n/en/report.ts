@@ -3,6 +3,8 @@ export const report = {
   templates: { shortSummary: 'Short summary', fullReport: 'Full technical report' },
   title: 'Sound level report',
   page: 'Page',
+  measurementNumbers_one: 'Measurement {{numbers}}',
+  measurementNumbers_other: 'Measurements {{numbers}}',
   appFooter: 'Made with the free version of Levelbook',
   notRecorded: 'Not recorded',
   cover: {
@@ -163,7 +165,7 @@ export const report = {
     sensitivity: 'Sensitivity',
     sensFactor: 'Sens Factor {{factor}} dB',
     nominal: 'Nominal',
-    usedFor: 'Measurements',
+    sampleRate: 'Sample rate',
     check: 'Check',
     before: 'Before',
     after: 'After',

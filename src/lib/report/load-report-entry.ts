@@ -17,7 +17,10 @@ import type { ReportEntry, ReportIntervals, ReportMediaItem } from './report-dat
 
 const HISTORY_BUCKET_COUNT = 480;
 const PHOTO_MAX_EDGE_PX = 1000;
+// Unless the user chooses a length, a measurement gets a table of 2 to 24 whole intervals, or none.
 const MAX_AUTOMATIC_INTERVAL_COUNT = 24;
+const MIN_AUTOMATIC_LENGTH_MIN = 5;
+const MIN_AUTOMATIC_SPAN_S = 2 * MIN_AUTOMATIC_LENGTH_MIN * 60;
 const MIN_PERIOD_SPAN_S = 3600;
 
 export type EntryDependencies = Pick<
@@ -33,21 +36,23 @@ export interface EntryContext extends TaskOptions {
   intervalLengthMin?: IntervalLengthMin;
 }
 
-/** Returns the shortest length that keeps the table within one page. */
-export function chooseIntervalLength(spanS: number): IntervalLengthMin {
-  const isShortTable = (lengthMin: number) =>
-    spanS / 60 / lengthMin <= MAX_AUTOMATIC_INTERVAL_COUNT;
-  return INTERVAL_LENGTHS_MIN.find(isShortTable) ?? 60;
+/** Returns the shortest length from minLengthMin that keeps the table within one page. */
+export function chooseIntervalLength(spanS: number, minLengthMin = 1): IntervalLengthMin {
+  const isSuitable = (lengthMin: number) =>
+    lengthMin >= minLengthMin && spanS / 60 / lengthMin <= MAX_AUTOMATIC_INTERVAL_COUNT;
+  return INTERVAL_LENGTHS_MIN.find(isSuitable) ?? 60;
 }
 
 async function loadIntervals(
   dependencies: EntryDependencies,
   measurement: Measurement,
   { intervalLengthMin, signal }: EntryContext,
-): Promise<ReportIntervals> {
-  const lengthMin = intervalLengthMin ?? chooseIntervalLength(measurement.spanS);
+): Promise<ReportIntervals | undefined> {
+  const { spanS } = measurement;
+  if (intervalLengthMin === undefined && spanS < MIN_AUTOMATIC_SPAN_S) return undefined;
+  const lengthMin = intervalLengthMin ?? chooseIntervalLength(spanS, MIN_AUTOMATIC_LENGTH_MIN);
   const rows = await computeIntervals(dependencies, measurement, lengthMin, { signal });
-  if (measurement.spanS < MIN_PERIOD_SPAN_S) return { lengthMin, rows };
+  if (spanS < MIN_PERIOD_SPAN_S) return { lengthMin, rows };
   const periods = await computePeriodLevels(dependencies, measurement, { signal });
   return { lengthMin, rows, periods };
 }

@@ -54,14 +54,15 @@ function describeEarlyEnd(measurement: Measurement): Qualification | undefined {
   return interruption && { tone: 'warning', title: interruption.title, detail: interruption.cause };
 }
 
-function describeExclusions({ excludedRanges, results }: Measurement): Qualification | undefined {
+function describeExclusions(measurement: Measurement): Qualification | undefined {
+  const { excludedRanges, results, overloadCount } = measurement;
   if (excludedRanges.length === 0) return undefined;
   const duration = formatDuration(results?.excludedS ?? 0);
   return {
     tone: 'neutral',
     title: t('report.qualifications.excluded', { duration }),
     detail: t('report.qualifications.excludedDetail', {
-      before: formatLevel(results?.laeqBeforeExclusions),
+      before: formatLevel(results?.laeqBeforeExclusions, overloadCount > 0),
       after: formatLevel(results?.laeq, results?.isLowerBound),
     }),
   };

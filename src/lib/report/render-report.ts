@@ -27,7 +27,19 @@ import { renderCover, renderTitle } from './sections/title';
 
 // The width at which a preview lays the pages out before scaling them to its own width.
 const PREVIEW_WIDTH_PX = 840;
-const MAX_FOOTER_NAME_LENGTH = 60;
+const MAX_RUNNING_NAME_LENGTH = 48;
+
+/** When these come first, they stay on the heading's page and precede the findings. */
+const LEADING_SECTION_KEYS: SectionKey[] = ['summary', 'chart', 'map'];
+/** With one of these and a cover, each measurement starts a page. */
+const LARGE_SECTION_KEYS: SectionKey[] = ['bands', 'intervals', 'photos'];
+
+/** Starts a new page under the header, and runs over as many pages as it needs. */
+interface Sheet {
+  content: Content;
+  /** Replaces the report's title in the header. */
+  label?: string;
+}
 
 /** Sections printed once for the whole report. */
 const REPORT_SECTIONS: Partial<Record<SectionKey, (report: ReportData) => Content>> = {
@@ -58,8 +70,7 @@ function renderMeasurement(entry: ReportEntry, report: ReportData): Html {
   const keys = report.sectionKeys.filter((key) => key in MEASUREMENT_SECTIONS);
   const renderSections = (sectionKeys: SectionKey[]) =>
     sectionKeys.map((key) => MEASUREMENT_SECTIONS[key]?.(entry, report));
-  // The findings follow the levels and the chart that they refer to, when those come first.
-  const leadingKeys = takeWhile(keys, (key) => key === 'summary' || key === 'chart');
+  const leadingKeys = takeWhile(keys, (key) => LEADING_SECTION_KEYS.includes(key));
   return html`<article>
     <div class="unbroken">${renderMeasurementHeading(entry)}${renderSections(leadingKeys)}</div>
     ${renderExclusions(entry)} ${renderLimit(entry)} ${renderSourceAssessment(entry)}
@@ -67,33 +78,45 @@ function renderMeasurement(entry: ReportEntry, report: ReportData): Html {
   </article>`;
 }
 
-/** A sheet starts a new page under the header, and runs over as many pages as it needs. */
-function renderSheet(content: Content, report: ReportData): Html {
+function renderSheet({ content, label }: Sheet, report: ReportData): Html {
   const { project, headerText, logoDataUri, hasAppFooter } = report;
+  const projectName = renderTypedText(truncate(project.name, { length: MAX_RUNNING_NAME_LENGTH }));
+  const hasLetterhead = Boolean(headerText || logoDataUri);
   return html`<div class="sheet">
-    <header>
-      ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
-      <strong>${renderTypedText(headerText)}</strong>
-      <span class="muted">${renderTypedText(project.name)} · ${t('report.title')}</span>
-    </header>
-    ${content} ${hasAppFooter && html`<footer>${t('report.appFooter')}</footer>`}
+    <div class="frame">
+      <header>
+        <div class="letterhead">
+          ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
+          <strong>${hasLetterhead ? renderTypedText(headerText) : projectName}</strong>
+          <span class="muted"
+            >${hasLetterhead && [projectName, ' · ']}${label ?? t('report.title')}</span
+          >
+        </div>
+      </header>
+      <main>${content}</main>
+      ${hasAppFooter && html`<footer><p>${t('report.appFooter')}</p></footer>`}
+    </div>
   </div>`;
 }
 
-/** Returns the content of each sheet. */
-function arrangeSheets(report: ReportData, measurements: Html[]): Content[] {
-  const { sectionKeys } = report;
+/** measurements holds the markup of each of report.entries. */
+function arrangeSheets(report: ReportData, measurements: Html[]): Sheet[] {
+  const { sectionKeys, entries } = report;
   const renderSections = (keys: SectionKey[]) => keys.map((key) => REPORT_SECTIONS[key]?.(report));
   // A report section goes before the measurements unless a measurement section precedes it.
   const frontKeys = takeWhile(sectionKeys, (key) => key in REPORT_SECTIONS);
-  const front = [!frontKeys.includes('cover') && renderTitle(report), renderSections(frontKeys)];
+  const front = [frontKeys[0] !== 'cover' && renderTitle(report), renderSections(frontKeys)];
   const back = renderSections(sectionKeys.slice(frontKeys.length));
 
-  if (!hasCover(report)) return [[front, measurements, back]];
-  const fillsPages = intersection(sectionKeys, ['bands', 'intervals', 'photos']).length > 0;
-  return fillsPages
-    ? [front, ...measurements, [back, renderMethod()]]
-    : [front, [measurements, back, renderMethod()]];
+  if (!hasCover(report)) return [{ content: [front, measurements, back] }];
+  if (intersection(sectionKeys, LARGE_SECTION_KEYS).length === 0) {
+    return [{ content: front }, { content: [measurements, back, renderMethod()] }];
+  }
+  const measurementSheets = entries.map(({ number }, index) => ({
+    content: measurements[index],
+    label: t('report.measurementNumbers', { count: 1, numbers: number }),
+  }));
+  return [{ content: front }, ...measurementSheets, { content: [back, renderMethod()] }];
 }
 
 /** Returns a self-contained HTML document that needs no script and no network. */
@@ -104,7 +127,7 @@ export function* renderReport(report: ReportData): Steps<string> {
     measurements.push(renderMeasurement(entry, report));
     yield measurements.length / entries.length;
   }
-  const title = `${truncate(project.name, { length: MAX_FOOTER_NAME_LENGTH })} · ${t('report.title')}`;
+  const title = `${truncate(project.name, { length: MAX_RUNNING_NAME_LENGTH })} · ${t('report.title')}`;
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -115,7 +138,7 @@ export function* renderReport(report: ReportData): Steps<string> {
         ${renderStyles(layout, `${title} · ${issuedDate}`)}
       </head>
       <body>
-        ${arrangeSheets(report, measurements).map((content) => renderSheet(content, report))}
+        ${arrangeSheets(report, measurements).map((sheet) => renderSheet(sheet, report))}
       </body>
     </html>`.markup;
 }

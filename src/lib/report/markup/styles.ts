@@ -8,11 +8,19 @@ const FONT_FAMILY = "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif"
 
 // WebKit, which prints on iOS, honours break-inside on blocks but not on table rows, and ignores
 // break-after. So a row is a flex block, and a heading reserves the space of the rows below it.
+// Only Chromium repeats a table's header and footer on each page, so iOS gets plain blocks.
 const PAGINATION_CSS = `
-.sheet + .sheet { break-before: page; page-break-before: always; }
-.unbroken, tr, dl, figure, h3, .notice, .remark { break-inside: avoid; page-break-inside: avoid; }
+.sheet + .sheet { break-before: page; }
+.unbroken, header, footer, thead, tr, dl, h3, .notice, .remark { break-inside: avoid; }
 .breakable > h3::after { content: ''; display: block; height: 96px; margin-bottom: -96px; }
+table, thead, tbody { display: block; }
 tr { display: flex; }
+@supports not (-webkit-touch-callout: none) {
+  .frame, table { display: table; width: 100%; table-layout: fixed; border-spacing: 0; }
+  header, thead { display: table-header-group; }
+  main, tbody { display: table-row-group; }
+  footer { display: table-footer-group; }
+}
 `;
 
 const TEXT_CSS = `
@@ -23,7 +31,7 @@ body { font: 11.5px/1.45 ${FONT_FAMILY}; font-variant-numeric: tabular-nums; col
 h1 { font-size: 24px; line-height: 1.15; letter-spacing: -0.02em; }
 h2 { font-size: 18px; line-height: 1.25; letter-spacing: -0.01em; }
 h3 { font-size: 12.5px; margin-bottom: 5px; }
-section { padding-top: 16px; }
+section { padding-top: 14px; }
 sub { font-size: 0.76em; line-height: 0; vertical-align: baseline; position: relative; top: 0.26em; }
 .symbol, .nowrap { white-space: nowrap; }
 .typed { white-space: pre-wrap; }
@@ -31,12 +39,13 @@ sub { font-size: 0.76em; line-height: 0; vertical-align: baseline; position: rel
 .remark { font-size: 10.5px; padding-top: 6px; }
 .detail { display: block; font-size: 10px; color: ${colors.textMuted}; }
 .flag { color: ${colors.warning}; font-weight: 600; }
+.scope { margin-left: 6px; font-weight: 400; color: ${colors.textMuted}; }
 .exceeded { color: ${colors.danger}; }
 sup { font-size: 0.76em; line-height: 0; }
 `;
 
 const BLOCK_CSS = `
-table { width: 100%; border-spacing: 0; table-layout: fixed; }
+
 tr, dl { border-bottom: 1px solid ${colors.border}; }
 thead tr { border-bottom-color: ${colors.textMuted}; align-items: flex-end; }
 th, td { display: block; min-width: 0; padding: 4px 0; }
@@ -48,10 +57,10 @@ dl { display: flex; }
 .fact { display: flex; align-items: baseline; padding: 4px 12px 4px 0; }
 .columns-1 { width: 100%; }
 .columns-2 { width: 50%; }
-dt { flex: 0 0 112px; padding-right: 8px; }
+dt { flex: 0 0 118px; padding-right: 8px; }
 dd { flex: 1; min-width: 0; }
-.dense td { padding: 2px 0; }
-section > dl + table { margin-top: 6px; }
+.dense td { padding-top: 2px; padding-bottom: 2px; }
+dl + table { margin-top: 6px; }
 .notice { margin-top: 6px; padding: 5px 10px; border-left: 3px solid; font-size: 11px; }
 .notice.neutral { background: ${colors.fill}; border-color: ${colors.textMuted}; }
 .notice.warning { background: ${colors.warningTint}; color: ${colors.warning}; }
@@ -64,25 +73,26 @@ section > dl + table { margin-top: 6px; }
 `;
 
 const PART_CSS = `
-header { display: flex; align-items: center; padding-bottom: 10px; border-bottom: 1.5px solid; }
+.letterhead { display: flex; align-items: center; padding-bottom: 8px; border-bottom: 1.5px solid; }
 header img { display: block; max-height: 40px; max-width: 150px; margin-right: 12px; }
-header strong { flex: 1; }
+header strong { flex: 1; max-height: 4.35em; overflow: hidden; }
 header .muted { max-width: 50%; padding-left: 16px; text-align: right; }
 .title { padding: 18px 0 10px; }
 .kicker { margin-bottom: 4px; font-size: 10.5px; font-weight: 600; letter-spacing: 0.08em;
   text-transform: uppercase; color: ${colors.textMuted}; }
 .site { margin-top: 4px; font-size: 13px; color: ${colors.textMuted}; }
-.cover .title { padding: 72px 0 36px; }
+.cover .title { padding: 56px 0 28px; }
 .cover .title::before { content: ''; display: block; width: 52px; height: 6px; margin-bottom: 20px;
   background: ${colors.accentSolid}; }
 .cover h1 { font-size: 38px; }
 .cover .site { font-size: 15px; }
-.cover ~ section { padding-top: 28px; }
-article { padding-top: 20px; }
+.cover ~ section { padding-top: 22px; }
+article { padding-top: 16px; }
+article + article { padding-top: 28px; }
 .heading { display: flex; align-items: center; justify-content: space-between; }
 h2 .number { margin-right: 6px; color: ${colors.accent}; }
 .period { margin: 2px 0 8px; font-size: 11px; color: ${colors.textMuted}; }
-section.summary { padding-top: 8px; }
+section.summary, section.position { padding-top: 4px; }
 .levels { display: flex; padding: 9px 14px 7px; border-radius: 8px; background: ${colors.fill}; }
 .levels > div { flex: 1; white-space: nowrap; }
 .levels .symbol { display: block; font-weight: 600; color: ${colors.textMuted}; }
@@ -94,16 +104,18 @@ svg.chart { display: block; width: 100%; font-size: 10px; }
 .legend svg { margin-right: 5px; vertical-align: -1px; }
 .band-table { padding-top: 4px; font-size: 9.5px; }
 .band-table th, .band-table td { padding: 2px 0; font-size: inherit; }
-.photos { display: flex; justify-content: space-between; padding-bottom: 10px; }
+.photos { display: flex; justify-content: space-between; }
+.unbroken + .unbroken > .photos:first-child { padding-top: 12px; }
 .photos figure { width: 49%; }
-.photo { display: flex; align-items: center; justify-content: center; height: 236px;
+.photo { display: flex; align-items: center; justify-content: center; aspect-ratio: 4 / 3;
+  position: relative;
   border-radius: 6px; overflow: hidden; background: ${colors.fill}; color: ${colors.textMuted}; }
-.photo img { max-width: 100%; max-height: 236px; }
+.photo img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
 figcaption { padding-top: 4px; font-size: 10.5px; }
 figcaption strong { color: ${colors.text}; font-weight: 600; }
 .signature { display: flex; padding-top: 56px; }
 .signature span { flex: 1; margin-right: 24px; padding-top: 4px; border-top: 1px solid; font-size: 10.5px; }
-footer { padding-top: 14px; font-size: 10px; text-align: center; color: ${colors.textMuted}; }
+footer p { padding-top: 14px; font-size: 10px; text-align: center; color: ${colors.textMuted}; }
 `;
 
 /** Chromium prints the margin boxes; WebKit has none and ignores them. */

@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
 
 import { formatLevel, formatLevelDifference } from '@/core/format/numbers';
 import { formatTime } from '@/core/format/times';
@@ -90,7 +91,7 @@ function describeSensitivity({ sensitivityMvPa, sensFactorDb, kind }: DeviceSnap
   return kind === 'other' ? t('report.notRecorded') : t('report.calibration.nominal');
 }
 
-function renderInstrument(entry: ReportEntry, measurementNumbers: number[]): Html {
+function renderInstrument(entry: ReportEntry): Html {
   const { device, calibration } = entry.measurement;
   const facts = renderFacts([
     { label: t('report.calibration.microphone'), value: renderTypedText(device.label) },
@@ -99,7 +100,7 @@ function renderInstrument(entry: ReportEntry, measurementNumbers: number[]): Htm
       value: renderTypedText(device.serialNumber ?? t('report.notRecorded')),
     },
     { label: t('report.calibration.sensitivity'), value: describeSensitivity(device) },
-    { label: t('report.calibration.usedFor'), value: measurementNumbers.join(', ') },
+    { label: t('report.calibration.sampleRate'), value: `${device.sampleRate / 1000} kHz` },
   ]);
   const remarks = compact([describeMissingReading(entry), describeClass(entry.measurement)]);
   return html`${facts} ${calibration?.traceable && renderReadings(calibration, entry)}
@@ -108,21 +109,25 @@ function renderInstrument(entry: ReportEntry, measurementNumbers: number[]): Htm
 
 function getInstrumentKey({ measurement, postCalibration }: ReportEntry): string {
   const { device, calibrationId, deviceClass, timeZone } = measurement;
-  const { id, serialNumber, fullScaleDb } = device;
+  const { id, serialNumber, fullScaleDb, sampleRate } = device;
   const afterId = postCalibration?.reading.id;
-  return [id, serialNumber, fullScaleDb, deviceClass, calibrationId, afterId, timeZone].join('/');
+  const deviceKey = [id, serialNumber, fullScaleDb, sampleRate].join('/');
+  return [deviceKey, deviceClass, calibrationId, afterId, timeZone].join('/');
+}
+
+/** Returns "1–3, 5" for the ascending numbers 1, 2, 3 and 5. */
+function formatNumberRanges(numbers: number[]): string {
+  const firsts = numbers.filter((number) => !numbers.includes(number - 1));
+  const lasts = numbers.filter((number) => !numbers.includes(number + 1));
+  return firsts.map((first, index) => uniq([first, lasts[index]]).join('–')).join(', ');
 }
 
 /** One statement for the measurements that share a microphone and its readings before and after. */
 export function renderCalibration({ entries }: ReportData): Content {
-  const [firstStatement, ...otherStatements] = Object.values(
-    groupBy(entries, getInstrumentKey),
-  ).map((group) => {
-    const numbers = group.map(({ number }) => number);
-    return group[0] && renderInstrument(group[0], numbers);
+  return Object.values(groupBy(entries, getInstrumentKey)).map((group) => {
+    const numbers = formatNumberRanges(group.map(({ number }) => number));
+    const scope = t('report.measurementNumbers', { count: group.length, numbers });
+    const title = html`${t('report.calibration.title')} <span class="scope">${scope}</span>`;
+    return renderSection(title, renderInstrument(group[0]));
   });
-  return [
-    renderSection(t('report.calibration.title'), firstStatement),
-    otherStatements.map((statement) => html`<section class="unbroken">${statement}</section>`),
-  ];
 }

@@ -4,7 +4,7 @@ import { formatQuantity, type Quantity } from '@/core/units';
 import { t } from '@/i18n';
 
 import { renderFacts, renderSection, renderTypedText } from '../markup/blocks';
-import { type Content, html, type Html } from '../markup/html';
+import { html, type Html } from '../markup/html';
 import type { ReportData, ReportEntry } from '../report-data';
 
 export function renderConditions({ measurement }: ReportEntry, { units }: ReportData): Html {
@@ -39,6 +39,8 @@ function describePosition(position: Position | undefined, units: UnitSystem): st
   return t('report.position.coordinatesWithAccuracy', { coordinates, accuracy });
 }
 
-export function renderPosition({ measurement }: ReportEntry, { units }: ReportData): Content {
-  return renderSection(t('report.position.title'), describePosition(measurement.location, units));
+export function renderPosition({ measurement }: ReportEntry, { units }: ReportData): Html {
+  const value = describePosition(measurement.location, units);
+  const row = renderFacts([{ label: t('report.position.title'), value }], 1);
+  return html`<section class="position">${row}</section>`;
 }

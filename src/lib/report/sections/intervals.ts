@@ -53,7 +53,8 @@ function renderPeriodTable(periods: PeriodLevels): Content {
     { heading: t('report.intervals.evaluated'), widthPercent: 24, isNumeric: true },
     createNumericColumn(t('report.intervals.coverage')),
   ];
-  const rows: Content[][] = PERIOD_NAMES.map((period) => {
+  const measuredPeriods = PERIOD_NAMES.filter((period) => periods[period].evaluatedS > 0);
+  const rows: Content[][] = measuredPeriods.map((period) => {
     const { laeq, isLowerBound, evaluatedS, coverage } = periods[period];
     return [
       renderSymbol(period),
@@ -73,8 +74,7 @@ function renderPeriodTable(periods: PeriodLevels): Content {
 
 export function renderIntervals(entry: ReportEntry): Content {
   const { intervals } = entry;
-  // A single interval would repeat the summary.
-  if (!intervals || intervals.rows.length < 2) return undefined;
+  if (!intervals?.rows.length) return undefined;
   return [
     intervals.periods && renderPeriodTable(intervals.periods),
     renderIntervalTable(intervals, entry),

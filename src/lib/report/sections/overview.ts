@@ -23,11 +23,11 @@ function getColumns(): Column[] {
   return [
     { heading: '', widthPercent: 3.5 },
     { heading: t('report.overview.measurement') },
-    { heading: t('report.overview.start'), widthPercent: 7, isNumeric: true },
+    { heading: t('report.overview.start'), widthPercent: 6.5, isNumeric: true },
     { heading: t('report.overview.duration'), widthPercent: 9, isNumeric: true },
     ...getSummaryLevels(undefined).map(({ subscript }) => ({
       heading: renderSymbol(subscript),
-      widthPercent: 6.5,
+      widthPercent: 7,
       isNumeric: true,
     })),
     { heading: t('report.overview.deviceClass'), widthPercent: 6, isNumeric: true },

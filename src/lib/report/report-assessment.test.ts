@@ -1,0 +1,104 @@
+import type { IntervalLengthMin } from '@/core/assessment';
+import type { Measurement } from '@/core/records';
+import { BUILT_IN_TEMPLATES } from '@/lib/templates/built-in-templates';
+
+import type { TestServices } from '../../../dev/stand-ins';
+import { buildProject } from '../../../tests/support/record-builders';
+import {
+  getReportText,
+  saveMeasurement,
+  setUpProject,
+} from '../../../tests/support/report-fixtures';
+import { buildReport } from './build-report';
+
+const [, FULL_TEMPLATE] = BUILT_IN_TEMPLATES;
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await setUpProject();
+});
+
+async function getText(measurement: Measurement, intervalLengthMin?: IntervalLengthMin) {
+  const request = { project: buildProject(), measurements: [measurement], template: FULL_TEMPLATE };
+  return getReportText((await buildReport(services, { ...request, intervalLengthMin })).html);
+}
+
+describe('the limit', () => {
+  it.each([
+    [55, 'Exceeded by 5.0 dB'],
+    [60, 'Equal to the limit'],
+    [62.5, '2.5 dB below the limit'],
+  ])('of %d dB against 60 dB reads "%s"', async (limitDb, expectedText) => {
+    expect(await getText(await saveMeasurement(services, { limitDb }))).toContain(expectedText);
+  });
+
+  it('is not declared met by a lower bound', async () => {
+    const measurement = await saveMeasurement(
+      services,
+      { limitDb: 70 },
+      { getState: () => 'overload' },
+    );
+    expect(await getText(measurement)).toContain('Not established');
+  });
+});
+
+describe('intervals', () => {
+  it('marks those over the limit', async () => {
+    const samples = { spanS: 600, getLevelDb: (offsetS: number) => (offsetS < 300 ? 50 : 70) };
+    const text = await getText(await saveMeasurement(services, { limitDb: 55 }, samples));
+    expect(text).toMatch(/21:55–22:00 50\.0 .* 22:00–22:05 Over limit 70\.0/);
+  });
+
+  it('are left out of a short measurement by default', async () => {
+    expect(await getText(await saveMeasurement(services))).not.toContain('intervals, dB');
+  });
+
+  it('have the length that the user chose', async () => {
+    expect(await getText(await saveMeasurement(services), 1)).toContain('1 min intervals, dB');
+  });
+
+  it('give no Lden while a period is unmeasured', async () => {
+    const text = await getText(await saveMeasurement(services, {}, { spanS: 2 * 3600 }));
+    expect(text).toContain('Lnight');
+    expect(text).not.toContain('Lden');
+  });
+});
+
+describe('the source assessment', () => {
+  function saveTotal(levelDb: number) {
+    const sourceAssessment = { residualMeasurementId: 'residual', characterCorrectionDb: 4 };
+    return saveMeasurement(services, { sourceAssessment }, { getLevelDb: () => levelDb });
+  }
+
+  function saveResidual(overrides: Partial<Measurement> = {}) {
+    return saveMeasurement(services, { id: 'residual', ...overrides }, { getLevelDb: () => 50 });
+  }
+
+  it('prints the working for 58 dB over 50 dB', async () => {
+    await saveResidual();
+    const text = await getText(await saveTotal(58));
+    expect(text).toContain('Specific sound 10 lg(10 58.0/10 − 10 50.0/10 ) 57.3');
+    expect(text).toContain('Rating level 57.3 + 4.0 61.3');
+    expect(text).toMatch(/Excess over background 61\.3 − 50\.0 \+11\.[23]/);
+  });
+
+  it('prints an upper bound for 52 dB over 50 dB', async () => {
+    await saveResidual();
+    expect(await getText(await saveTotal(52))).toContain('so an upper bound ≤52.0');
+  });
+
+  it('says so when the residual was deleted', async () => {
+    expect(await getText(await saveTotal(58))).toContain('The residual measurement was deleted');
+  });
+
+  it('says so when the residual is indicative', async () => {
+    await saveResidual({ deviceClass: 'indicative' });
+    expect(await getText(await saveTotal(58))).toContain('This assessment is indicative');
+  });
+
+  it('discloses an exclusion in a residual that is not in the report', async () => {
+    await saveResidual({ excludedRanges: [{ fromS: 0, toS: 10 }] });
+    expect(await getText(await saveTotal(58))).toContain('10 s excluded');
+  });
+});
