@@ -38,6 +38,13 @@ function getSelectedVariants(): Variant[] {
   });
 }
 
+/** Resolves after a whole frame has been rendered, however busy the machine is. */
+async function waitForFrames(page: Page): Promise<void> {
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 /** Returns the height by which the content of a visible scroll view exceeds that view. */
 function getOverflowHeightPx(page: Page): Promise<number> {
   return page.evaluate(() => {
@@ -57,9 +64,12 @@ export async function createScreenshotTaker(page: Page): Promise<ScreenshotTaker
   const variants = getSelectedVariants();
 
   async function applyVariant({ width, height, insets, colorScheme }: Variant): Promise<void> {
+    // The app can miss a colour scheme change that arrives in the same frame as a resize.
+    await page.emulateMedia({ colorScheme });
+    await waitForFrames(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
+    await waitForFrames(page);
     await page.waitForTimeout(SETTLE_TIME_MS);
   }
 
