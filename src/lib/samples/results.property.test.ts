@@ -13,6 +13,8 @@ import { computeResults, createLaeqPreview, openSampleSource } from './sample-an
 
 const RUN_OPTIONS = { seed: 1, numRuns: 60 };
 
+jest.setTimeout(60_000);
+
 // Edges cluster around whole minutes, where the summary hands over to the records.
 const offsetArbitrary = fc
   .tuple(

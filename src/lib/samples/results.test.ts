@@ -159,6 +159,23 @@ describe('exclusions', () => {
     expect(results.selected.lmax).toBeLessThan(35.25);
   });
 
+  it('follows the decay after a range that covers whole minutes', async () => {
+    const { results } = await compute(
+      { spanS: 180, getLevelDb: (offsetS) => (isWithin(offsetS, 60, 120) ? 85 : 35) },
+      { timeWeighting: 'S', excludedRanges: [{ fromS: 60, toS: 120 }] },
+    );
+    expect(results.lmax).toBeLessThan(35.25);
+    expect(results.selected.lmax).toBeLessThan(35.25);
+  });
+
+  it('keeps L90 from falling below LAFmin while the detector rises', async () => {
+    const { results } = await compute(
+      { spanS: 11, getLevelDb: (offsetS) => (offsetS < 10 ? 0 : 60) },
+      { excludedRanges: [{ fromS: 0, toS: 10 }] },
+    );
+    expect([results.lmin, results.l90]).toEqual([59.78, 59.78]);
+  });
+
   it('restores every value exactly when the exclusion is removed', async () => {
     const { services, measurement } = setUpSamples(HALVES);
     const original = await computeResults(services, measurement);

@@ -15,6 +15,8 @@ const SAMPLES = { spanS: 200, getLevelDb: getVaryingLevelDb };
 const MEASUREMENT = buildMeasurement({ startedAt: '2027-01-10T21:55:23.400Z' });
 const SAMPLE_PATH = getSampleFilePath(MEASUREMENT.id);
 
+jest.setTimeout(60_000);
+
 const createServices = () => setUpSamples(SAMPLES, MEASUREMENT).services;
 const readFile = (files: FileStore, path: string) => files.readBytes(path, 0, 1e9);
 

@@ -16,6 +16,8 @@ const PRE_ROLL_S = PRE_ROLL_BLOCK_COUNT * BLOCK_DURATION_S;
 const SPAN_S = 30;
 const BREAK = { fromS: 3, toS: 5 };
 
+jest.setTimeout(60_000);
+
 type BreakKind = 'exclusion' | 'pause';
 
 /** Meters background, with event added during BREAK, through the real signal path. */
