@@ -39,15 +39,18 @@ function createSingleSample(value: number): Signal {
 }
 
 describe('sample rates', () => {
-  it.each([8000, 16000, 44099, 0, NaN, Infinity])('refuses %d Hz', (sampleRate) => {
+  it.each([8000, 16000, 44099, 384001, 0, NaN])('refuses %d Hz', (sampleRate) => {
     expect(() => measureBuffers([], { sampleRate })).toThrow(UnsupportedSampleRateError);
   });
 
-  it.each([44100, 48000, 88200, 96000, 192000])('reads a 1 kHz tone at %d Hz', (sampleRate) => {
-    const [block] = measureSignal(createTestTone(1000), 0.125, { sampleRate });
+  it.each([44100, 48000, 88200, 96000, 192000, 384000])(
+    'reads a 1 kHz tone at %d Hz',
+    (sampleRate) => {
+      const [block] = measureSignal(createTestTone(1000), 0.125, { sampleRate });
 
-    expect(toRelativeDb(block.meanSquareA)).toBeCloseTo(0, 2);
-  });
+      expect(toRelativeDb(block.meanSquareA)).toBeCloseTo(0, 2);
+    },
+  );
 });
 
 describe('blocks', () => {

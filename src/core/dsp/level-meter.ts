@@ -11,11 +11,12 @@ import { createWeightingFilter } from './weighting-filter';
 /** The first 0.5 s settle the filters and detectors, and produce no block. */
 export const PRE_ROLL_BLOCK_COUNT = 4;
 export const MIN_SAMPLE_RATE = 44100;
+const MAX_SAMPLE_RATE = 384000;
 const OVERLOAD_MAGNITUDE = 0.99;
 
 export class UnsupportedSampleRateError extends RangeError {
   constructor(readonly sampleRate: number) {
-    super(`sampleRate (${sampleRate} Hz) must be at least ${MIN_SAMPLE_RATE} Hz`);
+    super(`sampleRate (${sampleRate} Hz) must be ${MIN_SAMPLE_RATE} to ${MAX_SAMPLE_RATE} Hz`);
     this.name = 'UnsupportedSampleRateError';
   }
 }
@@ -40,7 +41,7 @@ function settleDetector(detector: Detector, stepMeanSquares: number[]): void {
 
 export function createLevelMeter(options: LevelMeterOptions): LevelMeter {
   const { sampleRate, freqWeighting, timeWeighting, onBlock } = options;
-  if (!Number.isFinite(sampleRate) || sampleRate < MIN_SAMPLE_RATE) {
+  if (!(sampleRate >= MIN_SAMPLE_RATE && sampleRate <= MAX_SAMPLE_RATE)) {
     throw new UnsupportedSampleRateError(sampleRate);
   }
 
@@ -48,6 +49,7 @@ export function createLevelMeter(options: LevelMeterOptions): LevelMeter {
   const filterBank = createFilterBank(sampleRate);
   const fastADetector = createDetector('F');
   const selectedDetector = createDetector(timeWeighting);
+  // One spare element for the decimators.
   const samplesZ = new Float64Array(Math.ceil(sampleRate * BLOCK_DURATION_S) + 1);
   const preRollStepsA: number[] = [];
   const preRollStepsSelected: number[] = [];
