@@ -1,0 +1,69 @@
+import { test } from '../support/fixtures';
+
+test('empty list and form', async ({ app, page, takeScreenshots }) => {
+  await app.open('/');
+  await takeScreenshots('projects/empty');
+
+  await app.pressButton('New project');
+  await page.getByLabel('Client', { exact: true }).fill('Northgate Logistics');
+  await app.pressButton('Create project');
+  await takeScreenshots('projects/form-error');
+
+  await app.pressButton('Cancel');
+  await takeScreenshots('projects/form-discard');
+
+  await app.pressButton('Keep editing');
+  await page.getByLabel('Name', { exact: true }).fill('Depot East');
+  await app.pressButton('Create project');
+  await app.pressButton(/^Depot East/);
+  await takeScreenshots('projects/detail-empty');
+});
+
+test('list', async ({ app, page, takeScreenshots }) => {
+  await app.open('/', { demos: ['depot', 'workplace', 'longText'] });
+  await takeScreenshots('projects/list-locked');
+
+  await page.getByRole('searchbox').fill('harbour');
+  await takeScreenshots('projects/no-match');
+});
+
+test('detail', async ({ app, takeScreenshots }) => {
+  await app.open('/projects/demo-depot', { demos: ['depot'], tier: 'premium' });
+  await takeScreenshots('projects/detail');
+
+  await app.pressButton('More actions');
+  await takeScreenshots('projects/menu');
+
+  await app.pressButton('Delete project');
+  await takeScreenshots('projects/delete');
+});
+
+test('long text', async ({ app, takeScreenshots }) => {
+  await app.open('/projects/demo-long-text', { demos: ['longText'] });
+  await takeScreenshots('projects/detail-long-text');
+});
+
+test('failed save', async ({ app, page, takeScreenshots }) => {
+  await app.open('/projects/demo-depot/edit', { demos: ['depot'] });
+  await page.getByLabel('Name', { exact: true }).fill('Depot West');
+  await app.configure({ disk: 'full' });
+  await app.pressButton('Save');
+  await takeScreenshots('projects/form-failed-save');
+});
+
+for (const [recordReads, name] of [
+  ['pending', 'loading'],
+  ['failing', 'error'],
+] as const) {
+  test(name, async ({ app, takeScreenshots }) => {
+    await app.open('/', { demos: ['depot'] });
+    await app.configure({ recordReads });
+    await app.navigate('/projects/demo-depot');
+    await takeScreenshots(`projects/detail-${name}`);
+  });
+}
+
+test('deleted project', async ({ app, takeScreenshots }) => {
+  await app.open('/projects/deleted');
+  await takeScreenshots('projects/not-found');
+});
