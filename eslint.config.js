@@ -32,6 +32,22 @@ const restrictedImports = [
   { name: 'date-fns', message: 'Import date-fns/<name>.' },
 ];
 
+// An edge-to-edge Android window does not resize for the keyboard. Screen, TextField and Sheet
+// handle that between them, so other code builds on those.
+const keyboardImports = [
+  {
+    name: 'react-native',
+    importNames: ['TextInput', 'KeyboardAvoidingView', 'Modal'],
+    allowTypeImports: true,
+    message: 'Use TextField inside a Screen or a Sheet, or use ConfirmDialog.',
+  },
+  {
+    name: '@gorhom/bottom-sheet',
+    allowImportNames: ['BottomSheetModalProvider'],
+    message: 'Use Sheet, which sets the keyboard props.',
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'artifacts', 'test-results', 'android', 'ios']),
   expoConfig,
@@ -56,6 +72,13 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['app/**', 'src/components/**'],
+    ignores: ['src/components/ui/**'],
+    rules: {
+      'no-restricted-imports': ['error', { paths: [...restrictedImports, ...keyboardImports] }],
+    },
   },
   {
     files: ['src/core/**'],

@@ -27,7 +27,7 @@ export default function TabsLayout() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: typography.captionStrong,
+        tabBarLabelStyle: { ...typography.captionStrong, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}

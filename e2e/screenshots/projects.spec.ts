@@ -38,6 +38,12 @@ test('detail', async ({ app, takeScreenshots }) => {
   await takeScreenshots('projects/delete');
 });
 
+test('swiped card', async ({ app, page, takeScreenshots }) => {
+  await app.open('/projects/demo-depot', { demos: ['depot'] });
+  await app.swipeLeft(page.getByRole('button', { name: /^North façade, chillers on/ }));
+  await takeScreenshots('projects/detail-swiped');
+});
+
 test('long text', async ({ app, takeScreenshots }) => {
   await app.open('/projects/demo-long-text', { demos: ['longText'] });
   await takeScreenshots('projects/detail-long-text');

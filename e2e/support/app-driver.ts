@@ -74,6 +74,14 @@ export class AppDriver {
     return download;
   }
 
+  /** Drags from the centre of element to its left edge. */
+  async swipeLeft(element: Locator): Promise<void> {
+    const box = await element.boundingBox();
+    if (!box) throw new Error(`element (${element}) is not visible`);
+    const y = box.y + box.height / 2;
+    await this.dragFinger({ x: box.x + box.width / 2, y }, { x: box.x, y });
+  }
+
   /** Drags one finger, which Playwright's touchscreen cannot do. */
   async dragFinger(from: Point, to: Point): Promise<void> {
     const session = await this.page.context().newCDPSession(this.page);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useGuardedPress';
@@ -15,6 +16,8 @@ const SETTLE_STEP_COUNT = 5;
 interface RenderAppOptions {
   services?: TestServices;
   initialUrl?: string;
+  /** Components to add as routes, by file name. */
+  extraRoutes?: Record<string, () => ReactElement | null>;
   window?: Partial<typeof PHONE_WINDOW>;
 }
 
@@ -32,13 +35,17 @@ export async function settleApp(): Promise<void> {
 export async function renderApp({
   services = createTestServices(),
   initialUrl = '/',
+  extraRoutes = {},
   window,
 }: RenderAppOptions = {}) {
   Dimensions.set({ window: { ...PHONE_WINDOW, ...window } });
-  const app = renderRouter('./app', {
-    initialUrl,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
-  });
+  const app = renderRouter(
+    { appDir: './app', overrides: extraRoutes },
+    {
+      initialUrl,
+      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    },
+  );
   await settleApp();
   return { services, getPathname: app.getPathname, unmount: app.unmount };
 }

@@ -1,9 +1,9 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Button, EmptyState, goBack, Screen } from '@/components/ui';
 
 /** Replaces a route that threw while rendering. The other routes and the recorder keep running. */
 export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps) {
@@ -17,9 +17,7 @@ export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps) {
         message={t('common.errors.crash')}
       >
         <Button icon={RotateCw} label={t('common.retry')} onPress={retry} />
-        {router.canGoBack() && (
-          <Button variant="link" label={t('common.back')} onPress={router.back} />
-        )}
+        <Button variant="link" label={t('common.back')} onPress={goBack} />
       </EmptyState>
     </Screen>
   );

@@ -3,7 +3,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Icon, IconLabel, Row, Text } from '@/components/ui';
 import { formatRelativeDay } from '@/i18n/relative-day';
@@ -40,10 +40,10 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
             </Text>
           ) : null}
         </Column>
-        <Row isWrapping style={styles.facts}>
+        <View style={styles.facts}>
           <IconLabel icon={Activity} label={countText} />
           <IconLabel icon={Calendar} label={dayText} />
-        </Row>
+        </View>
       </Column>
       <Row>
         <Icon icon={ChevronRight} size={18} color="textMuted" />
@@ -54,5 +54,5 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
-  facts: { columnGap: spacing.lg, rowGap: spacing.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
 });

@@ -6,6 +6,8 @@ import { spacing } from '@/theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+const LONG_TITLE_LENGTH = 40;
+
 interface PageHeaderProps {
   title: string;
   /** The small uppercase line above title. */
@@ -23,7 +25,7 @@ export function PageHeader({ title, eyebrow, trailing, style }: PageHeaderProps)
             {eyebrow}
           </Text>
         ) : null}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
           {title}
         </Text>
       </Column>

@@ -52,7 +52,10 @@ export function Screen({
   const column = [styles.column, styles[width]];
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: keyboardInset }]}>
+    <View
+      testID="screen"
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: keyboardInset }]}
+    >
       {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
       <View style={sideInsets}>
         <View style={column}>

@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** More segments than this share the width in proportion to their labels. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -48,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
               isDisabled={isDisabled}
               isRepeatable={!isLocked}
               onPress={() => onChange(optionValue)}
-              style={styles.segment}
+              style={[styles.segment, options.length <= MAX_EQUAL_SEGMENT_COUNT && styles.equal]}
             >
               <View style={[styles.face, isSelected && styles.selectedFace]}>
                 <Text
@@ -85,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: 3,
   },
+  equal: { flexBasis: 0 },
   face: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,6 +1,11 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,15 +53,34 @@ function OpenSheet({ title, isDirty = false, onClose, children }: Omit<SheetProp
   const [isConfirming, setIsConfirming] = useState(false);
 
   const requestClose = () => (isDirty ? setIsConfirming(true) : onClose());
-  const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
+  const requestCloseRef = useRef(requestClose);
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
   });
+
+  // A new component on each render would remount the backdrop and drop a tap in progress.
+  const Backdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        // Snapping to the open index leaves the closing to requestClose.
+        pressBehavior={0}
+        onPress={() => requestCloseRef.current()}
+      />
+    ),
+    [],
+  );
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestCloseRef.current();
+      return true;
+    });
     return () => {
       subscription.remove();
       Keyboard.dismiss();
@@ -78,16 +102,7 @@ function OpenSheet({ title, isDirty = false, onClose, children }: Omit<SheetProp
         // The library also reports the dismissal that follows unmounting, when the ref is null.
         onDismiss={() => modalRef.current && onClose()}
         containerComponent={SheetContainer}
-        backdropComponent={(backdropProps) => (
-          <BottomSheetBackdrop
-            {...backdropProps}
-            accessible={false}
-            appearsOnIndex={0}
-            disappearsOnIndex={-1}
-            pressBehavior={0}
-            onPress={requestClose}
-          />
-        )}
+        backdropComponent={Backdrop}
         style={{ marginHorizontal: Math.max((width - sizes.narrowContent) / 2, 0) }}
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}

@@ -29,12 +29,12 @@ export function Skeleton({ height, width = '100%' }: SkeletonProps) {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_MS }), -1, true));
   }, [opacity]);
 
   return (
     <Animated.View style={[{ width }, pulseStyle]}>
-      <View style={{ height, borderRadius: radii.badge, backgroundColor: colors.fill }} />
+      <View style={{ height, borderRadius: radii.badge, backgroundColor: colors.border }} />
     </Animated.View>
   );
 }
