@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EqualRow, FormDecimalField, FormTextField, Section } from '@/components/ui';
+import { Column, EqualRow, FormDecimalField, FormTextField, Section } from '@/components/ui';
 import type { CalibratorFormControl } from '@/hooks/useCalibratorForm';
 
 interface ToneFieldsProps {
@@ -37,7 +37,7 @@ export function CalibratorIdentityFields({ control }: { control: CalibratorFormC
       title={t('calibration.fields.calibratorSection')}
       footnote={t('calibration.fields.calibratorFootnote')}
     >
-      <EqualRow>
+      <Column gap="md">
         <FormTextField
           control={control}
           name="calibratorModel"
@@ -51,7 +51,7 @@ export function CalibratorIdentityFields({ control }: { control: CalibratorFormC
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </EqualRow>
+      </Column>
     </Section>
   );
 }

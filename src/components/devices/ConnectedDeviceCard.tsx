@@ -53,7 +53,7 @@ export function ConnectedDeviceCard({ status }: { status: DeviceStatus }) {
   const summary = summarizeCalibration(status, region.getTimeZone(), clock.getNow());
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <DeviceHeader
         device={device}
         subtitle={describeConnection(device, true)}
@@ -89,8 +89,7 @@ export function ConnectedDeviceCard({ status }: { status: DeviceStatus }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.sm },
   metrics: { columnGap: spacing.md },
   metric: { flexGrow: 1 },
-  detailsRow: { marginTop: -spacing.xs },
+  detailsRow: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, IconBadge, type IconComponent, Row, Text } from '@/components/ui';
 import type { Device, DeviceKind } from '@/core/records';
+import { describeSerialNumber } from '@/lib/devices/device-text';
 
 export const DEVICE_ICONS: Record<DeviceKind, IconComponent> = {
   builtin: Smartphone,
@@ -32,6 +33,11 @@ export function DeviceHeader({ device, subtitle, badge }: DeviceHeaderProps) {
           {subtitle ? (
             <Text variant="caption" color="textMuted">
               {subtitle}
+            </Text>
+          ) : null}
+          {device.serialNumber ? (
+            <Text variant="caption" color="textMuted">
+              {describeSerialNumber(device)}
             </Text>
           ) : null}
         </Column>

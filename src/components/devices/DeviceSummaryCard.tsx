@@ -21,13 +21,13 @@ export function DeviceSummaryCard({ status }: { status: DeviceStatus }) {
   const maxLevelDb = getMaxLevelDb(status);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <DeviceHeader
         device={device}
         subtitle={isConnectionKnown ? describeConnection(device, isConnected) : undefined}
         badge={<DeviceClassBadge deviceClass={deviceClass} />}
       />
-      <Column>
+      <Column style={styles.rows}>
         <Divider />
         {maxLevelDb === undefined ? (
           <ListRow
@@ -51,4 +51,4 @@ export function DeviceSummaryCard({ status }: { status: DeviceStatus }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ rows: { marginBottom: -spacing.md } });

@@ -12,7 +12,7 @@ import { type DeviceStatus, isCalibratable } from '@/core/microphones/device-sta
 import type { MicrophoneConnection } from '@/hooks/useConnectedMicrophone';
 import { useMeasurementInProgress } from '@/hooks/useRecorder';
 import { summarizeCalibration } from '@/lib/calibration/calibration-text';
-import { describeConnection } from '@/lib/devices/device-text';
+import { appendSerialNumber, describeConnection } from '@/lib/devices/device-text';
 import { useDependencies } from '@/providers/DependenciesProvider';
 
 import { UnitChoiceRows } from './UnitChoiceRows';
@@ -35,7 +35,10 @@ function InputRow({ connection }: { connection: MicrophoneConnection }) {
         icon={Check}
         tone="success"
         title={microphone.device.label}
-        subtitle={describeConnection(microphone.device, true)}
+        subtitle={appendSerialNumber(
+          describeConnection(microphone.device, true),
+          microphone.device,
+        )}
         trailing={<DeviceClassBadge deviceClass={microphone.deviceClass} />}
       />
     );

@@ -1,17 +1,23 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { DeviceClassBadge } from '@/components/levels';
 import { ListGroup, ListRow, Notice, QueryState, Section } from '@/components/ui';
 import { SUPPORTED_MODELS } from '@/core/microphones/catalogue';
 import type { DeviceStatus } from '@/core/microphones/device-status';
 import { useDeviceStatuses } from '@/hooks/useDevices';
-import { describeConnection } from '@/lib/devices/device-text';
+import { appendSerialNumber, describeConnection } from '@/lib/devices/device-text';
 
 import { DEVICE_ICONS } from './DeviceHeader';
 
+// In a narrower window a badge would leave the name a few letters per line.
+const MIN_BADGE_WINDOW_WIDTH = 360;
+
 function SavedDeviceRow({ status: { device, deviceClass } }: { status: DeviceStatus }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = width / fontScale >= MIN_BADGE_WINDOW_WIDTH;
   return (
     <ListRow
       icon={DEVICE_ICONS[device.kind]}
@@ -19,9 +25,9 @@ function SavedDeviceRow({ status: { device, deviceClass } }: { status: DeviceSta
       subtitle={
         device.kind === 'builtin'
           ? t('devices.others.manualOffset')
-          : describeConnection(device, false)
+          : appendSerialNumber(describeConnection(device, false), device)
       }
-      trailing={<DeviceClassBadge deviceClass={deviceClass} />}
+      trailing={hasBadge && <DeviceClassBadge deviceClass={deviceClass} />}
       onPress={() => router.navigate(`/devices/${device.id}`)}
     />
   );
@@ -43,6 +49,13 @@ export function OtherMicrophones({ hiddenDeviceIds }: { hiddenDeviceIds: string[
               .map((status) => (
                 <SavedDeviceRow key={status.device.id} status={status} />
               ))}
+            {!statuses.some(({ device }) => device.kind === 'builtin') && (
+              <ListRow
+                icon={DEVICE_ICONS.builtin}
+                title={t('devices.builtIn')}
+                subtitle={t('devices.others.unusedBuiltIn')}
+              />
+            )}
             {SUPPORTED_MODELS.filter(
               (model) => !statuses.some(({ device }) => device.modelId === model.id),
             ).map(({ id, kind, label, deviceClass }) => (

@@ -76,9 +76,9 @@ export const calibration = {
       'Added to every level of later measurements. If it reads 2 dB below a reference meter with no offset, enter 2.',
     otherMessage:
       'Levelbook does not know this input’s sensitivity, so it needs an offset before it can measure. Its results are always indicative.',
-    otherHint: 'The sound level that gives 0 dBFS. If 94 dB gives −26 dBFS, enter 120.',
+    otherHint: 'The level at 0 dBFS. If 94 dB gives −26 dBFS, enter 120.',
     measure: 'Measure with a calibrator',
-    measureHint: 'Fills in the offset from a calibrator at {{tone}}, the level in Settings.',
+    measureHint: 'Expects {{tone}}. The calibrator level is set in Settings.',
     saved: 'Offset saved',
   },
   status: {

@@ -2,7 +2,7 @@ export const devices = {
   builtIn: 'Built-in microphone',
   connected: 'Connected · {{sampleRateKHz}} kHz',
   notConnected: 'Not connected',
-  serialNumber: 'S/N {{serialNumber}}',
+  serialNumber: 'S/N\u00A0{{serialNumber}}',
   noSerialNumber: 'No serial number',
   detecting: 'Looking for the microphone…',
   detectionFailed: 'Could not read the microphone',
@@ -25,6 +25,7 @@ export const devices = {
   others: {
     title: 'Other microphones',
     footnote: 'Any other input also works, with indicative results.',
+    unusedBuiltIn: 'Used when nothing is plugged in',
     manualOffset: 'Manual offset, not traceable',
     supported: '{{deviceClass}} once calibrated, not connected',
     unreadable_one: '{{count}} saved microphone could not be read. It has been left as it is.',

@@ -12,10 +12,14 @@ export function describeUnit(device: NamedDevice): string {
   return device.serialNumber ? `${device.label} (${describeSerialNumber(device)})` : device.label;
 }
 
-/** Returns "Connected · 48 kHz · S/N 7175488". */
-export function describeConnection(device: Device, isConnected: boolean): string {
-  const connection = isConnected
-    ? t('devices.connected', { sampleRateKHz: device.sampleRate / 1000 })
+/** Returns "Connected · 48 kHz" or "Not connected". */
+export function describeConnection({ sampleRate }: Device, isConnected: boolean): string {
+  return isConnected
+    ? t('devices.connected', { sampleRateKHz: sampleRate / 1000 })
     : t('devices.notConnected');
-  return device.serialNumber ? `${connection} · ${describeSerialNumber(device)}` : connection;
+}
+
+/** Returns text followed by the serial number, when device has one. */
+export function appendSerialNumber(text: string, device: NamedDevice): string {
+  return device.serialNumber ? `${text} · ${describeSerialNumber(device)}` : text;
 }
