@@ -50,3 +50,28 @@ test('manual offset of an unknown input', async ({ app, takeScreenshots }) => {
   await app.advance(3);
   await takeScreenshots('calibration/unknown-input');
 });
+
+test('check after a measurement', async ({ app, takeScreenshots }) => {
+  await app.open('/projects/demo-depot/setup', {
+    demos: ['depot'],
+    input: 'class1Set',
+    signal: 'tone',
+    levelDb: 92.9,
+  });
+  await app.pressButton('Start');
+  await app.advance(3);
+  await app.navigate('/calibration');
+  await takeScreenshots('calibration/blocked');
+  await app.pressButton('Go to the measurement');
+  await app.pressButton('Stop');
+  await app.pressButton('Stop and save');
+  await app.getText('Check calibration').scrollIntoViewIfNeeded();
+  await takeScreenshots('calibration/results-unchecked');
+  await app.pressButton(/^Check calibration/);
+  await app.pressButton('Start');
+  await app.advance(6);
+  await takeScreenshots('calibration/check');
+  await app.pressButton('Save');
+  await app.getText('Offset after').scrollIntoViewIfNeeded();
+  await takeScreenshots('calibration/results-drift');
+});

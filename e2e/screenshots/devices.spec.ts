@@ -26,11 +26,18 @@ test('two units', async ({ app, page, takeScreenshots }) => {
   await app.open('/devices', { demos: ['depot'], input: 'usbClass2' });
   await openDetails(app);
   await app.pressButton(/^Add another unit/);
-  await page.getByLabel('Serial number').last().fill('7180021');
+  await page.getByLabel('Serial number of the new unit').fill('7180021');
   await takeScreenshots('devices/add-unit');
   await app.pressButton('Add unit');
+  await app.pressButton('Dismiss');
   await app.pressButton('Back');
   await takeScreenshots('devices/unit-choice');
+  await app.navigate('/projects/demo-depot/setup');
+  await page
+    .getByRole('radio', { name: /7180021/ })
+    .last()
+    .click();
+  await takeScreenshots('devices/unit-choice-in-setup');
 });
 
 test('built-in microphone', async ({ app, takeScreenshots }) => {

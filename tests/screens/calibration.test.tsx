@@ -4,12 +4,12 @@ import {
   createClippingTone,
   createTone,
   modulateSignal,
-  type Signal,
   SIMULATED_INPUTS,
   type SimulatedInput,
   type TestServices,
 } from '../../dev/stand-ins';
-import { connectMicrophone, getFirstUnit, READING_AUDIO_S } from '../support/calibration';
+import { connectMicrophone, getFirstUnit } from '../support/calibration';
+import { playAudio, takeReading } from '../support/calibration-screen';
 import { fillField, press, renderApp, settleApp } from '../support/render-app';
 
 async function openCalibration(input: SimulatedInput = SIMULATED_INPUTS.usbClass2) {
@@ -17,21 +17,6 @@ async function openCalibration(input: SimulatedInput = SIMULATED_INPUTS.usbClass
   const app = await renderApp({ services, initialUrl: '/devices' });
   await press(/^(Calibrate|Set offset)$/);
   return app;
-}
-
-async function playAudio(
-  { audioInput }: TestServices,
-  signal: Signal,
-  durationS = READING_AUDIO_S,
-) {
-  audioInput.signal = signal;
-  act(() => audioInput.advance(durationS));
-  await settleApp();
-}
-
-async function takeReading(services: TestServices, signal: Signal, buttonName = 'Start') {
-  await press(buttonName);
-  await playAudio(services, signal);
 }
 
 async function listCalibrations({ records }: TestServices) {

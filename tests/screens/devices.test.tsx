@@ -98,7 +98,7 @@ describe('Microphone details', () => {
     const { services } = await connectMicrophone();
     await openDetails(services);
     await press(/^Add another unit/);
-    await fillField('Serial number', '7180021');
+    await fillField('Serial number of the new unit', '7180021');
     await press('Add unit');
     expect(await services.records.devices.listIds()).toHaveLength(2);
   });

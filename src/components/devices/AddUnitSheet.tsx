@@ -28,7 +28,11 @@ export function AddUnitSheet({ device, onClose }: { device: Device; onClose(): v
 
   return (
     <Sheet isOpen title={t('devices.addUnit.title')} isDirty={formState.isDirty} onClose={onClose}>
-      <DeviceFields model={getModel(device)} control={control} />
+      <DeviceFields
+        model={getModel(device)}
+        control={control}
+        serialNumberLabel={t('devices.addUnit.serialNumber')}
+      />
       <Button
         label={t('devices.addUnit.confirm')}
         isBusy={adding.isPending}

@@ -13,10 +13,12 @@ import {
 interface DeviceFieldsProps {
   model: MicrophoneModel;
   control: Control<DeviceFormValues, unknown, DeviceFormOutput>;
+  /** Tells a sheet's field from the same field on the screen behind it. */
+  serialNumberLabel?: string;
 }
 
 /** The serial number, and the sensitivity and channel where model has them. */
-export function DeviceFields({ model, control }: DeviceFieldsProps) {
+export function DeviceFields({ model, control, serialNumberLabel }: DeviceFieldsProps) {
   const { t } = useTranslation();
   const { sensitivityField, channelCount } = model;
   const { field: channelField } = useController({ control, name: 'channelIndex' });
@@ -30,7 +32,7 @@ export function DeviceFields({ model, control }: DeviceFieldsProps) {
       <FormTextField
         control={control}
         name="serialNumber"
-        label={t('devices.fields.serialNumber')}
+        label={serialNumberLabel ?? t('devices.fields.serialNumber')}
         hint={t('devices.fields.serialNumberHint')}
         autoCapitalize="characters"
         autoCorrect={false}

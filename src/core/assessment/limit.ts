@@ -1,10 +1,6 @@
 import round from 'lodash/round';
 
-import { formatPlainDecimal } from '@/core/format/numbers';
-
-function roundAsPrinted(levelDb: number): number {
-  return Number(formatPlainDecimal(levelDb, 1));
-}
+import { roundAsPrinted } from '@/core/format/numbers';
 
 /** Returns laeqDb minus limitDb as both are printed, so a verdict never contradicts its figures. */
 export function getLimitExcessDb(laeqDb: number, limitDb: number): number {

@@ -1,4 +1,4 @@
-import { formatPlainDecimal } from '@/core/format/numbers';
+import { roundAsPrinted } from '@/core/format/numbers';
 
 export const MAX_OFFSET_DB = 3;
 export const MAX_DEVIATION_DB = 0.1;
@@ -6,5 +6,5 @@ export const MAX_DRIFT_DB = 0.5;
 
 /** Compares at the printed resolution of 0.1 dB, so that a verdict never contradicts its figure. */
 export function isWithinLimit(differenceDb: number, limitDb: number): boolean {
-  return Math.abs(Number(formatPlainDecimal(differenceDb, 1))) <= limitDb;
+  return Math.abs(roundAsPrinted(differenceDb)) <= limitDb;
 }

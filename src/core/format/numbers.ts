@@ -13,6 +13,11 @@ export function formatDecimal(value: number, fractionDigitCount: number): string
   return formatPlainDecimal(value, fractionDigitCount).replace('-', MINUS_SIGN);
 }
 
+/** Returns the value that formatLevel prints. */
+export function roundAsPrinted(levelDb: number): number {
+  return Number(formatPlainDecimal(levelDb, 1));
+}
+
 /** Returns "54.8", "≥54.8" for a lower bound, or a dash for no data. */
 export function formatLevel(levelDb: number | undefined, isLowerBound = false): string {
   if (levelDb === undefined) return NO_DATA_TEXT;

@@ -59,6 +59,7 @@ export const devices = {
   addUnit: {
     title: 'Add another unit',
     hint: 'Same model, with its own calibration',
+    serialNumber: 'Serial number of the new unit',
     confirm: 'Add unit',
     added: 'Unit added',
   },
