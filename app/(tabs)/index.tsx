@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '@/components/navigation/TabHeader';
@@ -5,7 +6,7 @@ import { EmptyListIllustration } from '@/components/projects/EmptyListIllustrati
 import { NewProjectButton } from '@/components/projects/NewProjectButton';
 import { ProjectList } from '@/components/projects/ProjectList';
 import { UnreadableNotice } from '@/components/projects/UnreadableNotice';
-import { EmptyState, QueryState, Screen } from '@/components/ui';
+import { Button, EmptyState, QueryState, Screen } from '@/components/ui';
 import { useProjectSummaries } from '@/hooks/useProjects';
 
 export default function ProjectsRoute() {
@@ -38,6 +39,11 @@ export default function ProjectsRoute() {
                 message={t('projects.empty.message')}
               >
                 <NewProjectButton variant="primary" projectCount={0} />
+                <Button
+                  variant="link"
+                  label={t('backup.restore.action')}
+                  onPress={() => router.navigate('/restore')}
+                />
               </EmptyState>
             </>
           )

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, EqualRow, Notice, ProgressBar, Row, Text } from '@/components/ui';
+import { Button, EqualRow, Notice, TaskProgress, Text } from '@/components/ui';
 import type { ExportTask } from '@/hooks/useExportTask';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { getErrorMessage } from '@/lib/errors';
@@ -19,18 +19,7 @@ export function ExportFooter({ task, hasSelection, onSharePdf, onShareCsv }: Exp
 
   if (task.progress) {
     const label = t(`exporting.progress.${task.progress.stage}`);
-    // Cancel takes the left side, so that a double tap on Share PDF does not land on it.
-    return (
-      <Row gap="lg">
-        <Button variant="secondary" label={t('common.cancel')} onPress={task.cancel} />
-        <Column isFlexible gap="sm">
-          <Text variant="bodyStrong" aria-live="polite">
-            {label}
-          </Text>
-          <ProgressBar fraction={task.progress.fraction} label={label} height={6} />
-        </Column>
-      </Row>
-    );
+    return <TaskProgress label={label} fraction={task.progress.fraction} onCancel={task.cancel} />;
   }
   return (
     <>

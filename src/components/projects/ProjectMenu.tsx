@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -35,6 +36,12 @@ export function ProjectMenu({ project, measurementCount }: ProjectMenuProps) {
             label: t('projects.editProject'),
             icon: Pencil,
             onPress: () => router.navigate(`/projects/${project.id}/edit`),
+          },
+          {
+            label: t('backup.create.action'),
+            icon: Archive,
+            disabledReason: isMeasuring ? t('backup.problems.inProgress') : undefined,
+            onPress: () => router.navigate(`/projects/${project.id}/backup`),
           },
           {
             label: t('projects.deleteProject.action'),

@@ -26,6 +26,7 @@ export { SegmentedControl, type SegmentOption } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonCards } from './Skeleton';
 export { SwipeToDelete } from './SwipeToDelete';
+export { TaskProgress } from './TaskProgress';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
