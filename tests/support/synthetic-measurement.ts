@@ -1,8 +1,9 @@
 import type { Measurement } from '@/core/records';
+import { computeResults } from '@/lib/samples';
 
 import { createTestServices } from '../../dev/stand-ins';
 import { type SyntheticSamples, writeSyntheticSamples } from '../../dev/synthetic-samples';
-import { buildMeasurement } from './record-builders';
+import { buildMeasurement, buildProject } from './record-builders';
 
 /** Returns new services that hold the sample files of a measurement, but not its record. */
 export function setUpSamples(samples: SyntheticSamples, overrides: Partial<Measurement> = {}) {
@@ -11,6 +12,24 @@ export function setUpSamples(samples: SyntheticSamples, overrides: Partial<Measu
   writeSyntheticSamples(services.dataFiles, measurement, samples);
   return { services, measurement };
 }
+
+/** Returns new services that hold a stopped measurement with its project, samples and results. */
+export async function storeMeasurement(
+  samples: SyntheticSamples,
+  overrides: Partial<Measurement> = {},
+) {
+  const { services, measurement: draft } = setUpSamples(samples, overrides);
+  const measurement = { ...draft, ...(await computeResults(services, draft)) };
+  await services.records.projects.save(buildProject());
+  await services.records.measurements.save(measurement);
+  return { services, measurement };
+}
+
+/** 30 s at 60 dB, then 30 s at 70 dB. */
+export const TWO_HALVES: SyntheticSamples = {
+  spanS: 60,
+  getLevelDb: (offsetS) => (offsetS < 30 ? 60 : 70),
+};
 
 /** Returns a level from 35 to 85 dB that varies from block to block and depends only on offsetS. */
 export function getVaryingLevelDb(offsetS: number): number {

@@ -40,7 +40,7 @@ export function SampleHistoryState({ measurement, children }: SampleHistoryState
       </Card>
     );
   }
-  if (data.source.spanS === 0) {
+  if (measurement.spanS === 0) {
     return <Notice tone="neutral" message={t('charts.history.noSamples')} />;
   }
   return children(data);

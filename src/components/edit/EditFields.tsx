@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import type { Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EqualRow, FormDecimalField, FormTextField, ListRow, Section } from '@/components/ui';
@@ -19,6 +19,7 @@ interface FieldsProps {
 export function DetailFields({ control }: FieldsProps) {
   const { t } = useTranslation();
   const { isAllowed, runGated } = usePremiumGate();
+  const limitText = useWatch({ control, name: 'limitDb' });
   return (
     <Section title={t('edit.details')}>
       <Card>
@@ -41,6 +42,7 @@ export function DetailFields({ control }: FieldsProps) {
           <ListRow
             title={t('edit.fields.limitDb')}
             subtitle={t('edit.limitHint')}
+            value={limitText && `${limitText} ${t('levels.decibelSymbol')}`}
             isLocked
             onPress={() => runGated(LIMIT_ACTION, noop)}
           />

@@ -1,7 +1,8 @@
 import noop from 'lodash/noop';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ChartTool } from '@/components/charts/chart-tool';
+import type { ChartTool } from '@/components/charts/chart-tool';
 import { HistoryChart } from '@/components/charts/HistoryChart';
 import { Card, Notice, Text } from '@/components/ui';
 import type { Measurement } from '@/core/records';
@@ -30,7 +31,7 @@ export function ExclusionChart(props: ExclusionChartProps) {
   const { isAllowed, runGated } = usePremiumGate();
   const history = useVisibleHistory(measurement.id, sampleHistory, viewport);
   const { data: previewLaeq } = useLaeqPreview(measurement.id, sampleHistory.source);
-  const { results, spanS } = measurement;
+  const { spanS } = measurement;
   const { ranges, selectedIndex } = selection;
   const { window } = viewport;
   const isLocked = !isAllowed(EXCLUSION_ACTION);
@@ -42,7 +43,7 @@ export function ExclusionChart(props: ExclusionChartProps) {
       return undefined;
     },
   };
-  const laeq = previewLaeq ? previewLaeq(ranges) : results?.laeq;
+  const preview = useMemo(() => previewLaeq?.(ranges), [previewLaeq, ranges]);
   const hasRanges = ranges.length > 0;
 
   return (
@@ -59,10 +60,7 @@ export function ExclusionChart(props: ExclusionChartProps) {
           excludedRanges={ranges}
           header={
             <>
-              <LaeqPreview
-                laeq={laeq}
-                laeqBeforeExclusions={hasRanges ? results?.laeqBeforeExclusions : undefined}
-              />
+              <LaeqPreview measurement={measurement} preview={preview} hasRanges={hasRanges} />
               <Text variant="caption" color="textMuted">
                 {t(isLocked ? 'edit.ranges.lockedHint' : 'edit.ranges.hint')}
               </Text>
@@ -76,7 +74,7 @@ export function ExclusionChart(props: ExclusionChartProps) {
           }
         />
       </Card>
-      {hasRanges && laeq === undefined && (
+      {hasRanges && preview && preview.laeq === undefined && (
         <Notice tone="danger" message={t('edit.ranges.coversAll')} />
       )}
     </>

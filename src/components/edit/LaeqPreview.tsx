@@ -4,26 +4,36 @@ import { StyleSheet } from 'react-native';
 import { LevelSymbol } from '@/components/levels';
 import { Row, Text } from '@/components/ui';
 import { formatLevel } from '@/core/format/numbers';
+import type { Measurement, Results } from '@/core/records';
 import { getSpokenLevel } from '@/i18n/spoken-levels';
 
 interface LaeqPreviewProps {
-  laeq: number | undefined;
-  /** Shown struck through; undefined without exclusions. */
-  laeqBeforeExclusions: number | undefined;
+  measurement: Measurement;
+  /** Undefined until the preview is ready, during which the saved results are shown. */
+  preview: Pick<Results, 'laeq' | 'isLowerBound'> | undefined;
+  hasRanges: boolean;
 }
 
-export function LaeqPreview({ laeq, laeqBeforeExclusions }: LaeqPreviewProps) {
+/** The LAeq that saving gives, beside the LAeq without exclusions, struck through. */
+export function LaeqPreview({ measurement, preview, hasRanges }: LaeqPreviewProps) {
   const { t } = useTranslation();
+  const { results, overloadCount } = measurement;
+  const { laeq, isLowerBound } = preview ?? results ?? {};
   return (
-    <Row accessible aria-label={getSpokenLevel('Aeq', laeq)} align="baseline">
+    <Row
+      accessible
+      aria-label={getSpokenLevel('Aeq', laeq, isLowerBound)}
+      align="baseline"
+      isWrapping
+    >
       <LevelSymbol subscript="Aeq" variant="bodyStrong" />
-      {laeqBeforeExclusions !== undefined && (
+      {hasRanges && (
         <Text color="textMuted" style={styles.replaced}>
-          {formatLevel(laeqBeforeExclusions)}
+          {formatLevel(results?.laeqBeforeExclusions, overloadCount > 0)}
         </Text>
       )}
       <Text variant="rowTitle">
-        {formatLevel(laeq)} {t('levels.decibelSymbol')}
+        {formatLevel(laeq, isLowerBound)} {t('levels.decibelSymbol')}
       </Text>
     </Row>
   );

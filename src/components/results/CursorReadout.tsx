@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Text } from '@/components/ui';
 import { findHistoryBucket, type History } from '@/core/charts/history';
 import { getWindowLengthS } from '@/core/charts/time-window';
+import { formatDuration } from '@/core/format/durations';
 import { formatLevel } from '@/core/format/numbers';
 import { formatClockTime } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
@@ -61,6 +62,7 @@ export function CursorReadout({ measurement, history, viewport }: CursorReadoutP
           {t('results.history.extremes', {
             min: formatLevel(bucket.minDb),
             max: formatLevel(bucket.maxDb),
+            duration: formatDuration(getWindowLengthS(bucket)),
           })}
         </Text>
       )}

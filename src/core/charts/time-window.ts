@@ -13,7 +13,8 @@ export function getWindowLengthS({ fromS, toS }: TimeWindow): number {
 }
 
 function fitWindow(fromS: number, lengthS: number, spanS: number): TimeWindow {
-  const fittedFromS = clamp(fromS, 0, spanS - lengthS);
+  if (fromS + lengthS >= spanS) return { fromS: spanS - lengthS, toS: spanS };
+  const fittedFromS = Math.max(fromS, 0);
   return { fromS: fittedFromS, toS: fittedFromS + lengthS };
 }
 

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
-import { FIELD_COUNT, RecordField } from '@/core/sample-file';
+import type { Results } from '@/core/records';
+import { FIELD_COUNT, hasFlag, RecordField, RecordFlag } from '@/core/sample-file';
 
 import { BlockClassifier, BlockUse } from './block-classifier';
 import { decodeEnergy, toLevelDb } from './decibels';
@@ -12,11 +13,14 @@ import type { SampleSource } from './sample-source';
 import type { Steps } from './steps';
 
 /** Returns the LAeq that the results have with excludedRanges, fast enough for each drag event. */
-export type LaeqPreview = (excludedRanges: readonly TimeRange[]) => number | undefined;
+export type LaeqPreview = (
+  excludedRanges: readonly TimeRange[],
+) => Pick<Results, 'laeq' | 'isLowerBound'>;
 
 interface EnergySum {
   energy: number;
   blockCount: number;
+  overloadedCount: number;
 }
 
 interface PreviewMinute {
@@ -28,7 +32,7 @@ interface PreviewMinute {
   cached?: { ranges: BlockRange[]; sum: EnergySum };
 }
 
-const EMPTY_SUM: EnergySum = { energy: 0, blockCount: 0 };
+const EMPTY_SUM: EnergySum = { energy: 0, blockCount: 0, overloadedCount: 0 };
 
 function sumRecords(
   source: SampleSource,
@@ -43,6 +47,7 @@ function sumRecords(
     if (!(uses[index] & BlockUse.leq)) continue;
     sum.energy += decodeEnergy(records[index * FIELD_COUNT + RecordField.laeq]);
     sum.blockCount++;
+    if (hasFlag(records, index, RecordFlag.overload)) sum.overloadedCount++;
   }
   return sum;
 }
@@ -67,7 +72,11 @@ export function* prepareLaeqPreview(
     minutes.push({
       blocks,
       context: { fromIndex: Math.max(0, blocks.fromIndex - 1), toIndex: blocks.toIndex },
-      unexcludedSum: { energy: totals[Total.energyA], blockCount: totals[Total.leqCount] },
+      unexcludedSum: {
+        energy: totals[Total.energyA],
+        blockCount: totals[Total.leqCount],
+        overloadedCount: totals[Total.overloadedLeqCount],
+      },
     });
   });
 
@@ -79,10 +88,14 @@ export function* prepareLaeqPreview(
     for (const minute of minutes) {
       while (ranges[firstRange]?.toIndex <= minute.context.fromIndex) firstRange++;
       while (ranges[endRange]?.fromIndex < minute.context.toIndex) endRange++;
-      const { energy, blockCount } = sumMinute(source, minute, ranges.slice(firstRange, endRange));
-      total.energy += energy;
-      total.blockCount += blockCount;
+      const sum = sumMinute(source, minute, ranges.slice(firstRange, endRange));
+      total.energy += sum.energy;
+      total.blockCount += sum.blockCount;
+      total.overloadedCount += sum.overloadedCount;
     }
-    return toLevelDb(total.energy / total.blockCount);
+    return {
+      laeq: toLevelDb(total.energy / total.blockCount),
+      isLowerBound: total.overloadedCount > 0,
+    };
   };
 }

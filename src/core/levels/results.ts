@@ -26,7 +26,7 @@ function computeSparkline(
     // Leq omits the block after a range, so this range ends one block early.
     const before = { fromS: 0, toS: getEdgeS(index) - BLOCK_DURATION_S };
     const after = { fromS: getEdgeS(index + 1), toS: spanS };
-    const laeq = computeLaeq([before, after, ...excludedRanges]);
+    const { laeq } = computeLaeq([before, after, ...excludedRanges]);
     return laeq === undefined ? null : round(laeq, 1);
   });
 }
@@ -46,7 +46,7 @@ export function* evaluateResults(
     ...accumulator.getLevels(),
     ...accumulator.getPercentiles(),
     bands: accumulator.getBands(),
-    laeqBeforeExclusions: computeLaeq([]),
+    laeqBeforeExclusions: computeLaeq([]).laeq,
     sparklineDb: computeSparkline(source, computeLaeq, excludedRanges),
   };
 }

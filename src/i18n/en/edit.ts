@@ -17,7 +17,7 @@ export const edit = {
   heightHint: 'Height is that of the microphone above the ground.',
   ranges: {
     title: 'Excluded ranges',
-    hint: 'Drag across the chart to exclude',
+    hint: 'Drag across to exclude',
     lockedHint: 'Excluding needs Premium',
     add: 'Add a range by time',
     times: '{{from}} – {{to}}',

@@ -30,7 +30,7 @@ export const results = {
     hint: 'Tap to read a level, pinch to zoom',
     reading: '{{time}} · {{level}} dB',
     noReading: '{{time}} · not measured',
-    extremes: 'From {{min}} to {{max}} dB',
+    extremes: '{{min}}–{{max}} dB in {{duration}}',
     cursor: 'Chart cursor',
   },
   bands: {

@@ -115,7 +115,8 @@ it('previews exactly the LAeq of the results, whatever it previewed before', () 
   checkScenarios(async ({ services, source, measurement, results }) => {
     const computeLaeq = await createLaeqPreview(services, source);
     computeLaeq(measurement.excludedRanges.map(({ fromS, toS }) => ({ fromS, toS: toS + 1 })));
-    expect(computeLaeq(measurement.excludedRanges)).toBe(results.laeq);
+    const { laeq, isLowerBound } = results;
+    expect(computeLaeq(measurement.excludedRanges)).toEqual({ laeq, isLowerBound });
   }));
 
 it('ends with the values that were running', () =>
