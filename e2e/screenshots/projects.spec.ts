@@ -44,6 +44,28 @@ test('swiped card', async ({ app, page, takeScreenshots }) => {
   await takeScreenshots('projects/detail-swiped');
 });
 
+test('while measuring', async ({ app, takeScreenshots }) => {
+  await app.open('/projects/demo-depot', { demos: ['depot'], tier: 'premium' });
+  await app.pressButton('New measurement');
+  await app.pressButton('Start');
+  await app.advance(12);
+  await app.navigate('/projects/demo-depot');
+  await takeScreenshots('projects/detail-measuring');
+
+  await app.pressButton('More actions');
+  await takeScreenshots('projects/menu-measuring');
+});
+
+test('unreadable record', async ({ app, page, takeScreenshots }) => {
+  await app.open('/', { demos: ['depot'] });
+  await page.evaluate(() =>
+    window.levelbook.services.keyValueStore.setItem('levelbook/project/corrupt', '{'),
+  );
+  await app.reload();
+  await app.getText('1 record cannot be read').waitFor();
+  await takeScreenshots('projects/list-unreadable');
+});
+
 test('long text', async ({ app, takeScreenshots }) => {
   await app.open('/projects/demo-long-text', { demos: ['longText'] });
   await takeScreenshots('projects/detail-long-text');

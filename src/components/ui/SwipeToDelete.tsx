@@ -5,6 +5,7 @@ import { Pressable } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { useIsWide } from '@/hooks/useIsWide';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import { radii, spacing } from '@/theme';
 
@@ -20,6 +21,8 @@ interface SwipeToDeleteProps {
 /** Reveals a Delete button behind children. The caller also offers a way without the gesture. */
 export function SwipeToDelete({ isEnabled = true, onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
+  // In two columns, an unclipped card would slide over its neighbour.
+  const overflow = useIsWide() ? 'hidden' : 'visible';
 
   function renderAction(progress: SharedValue<number>, _offset: unknown, row: SwipeableMethods) {
     return (
@@ -38,8 +41,8 @@ export function SwipeToDelete({ isEnabled = true, onDelete, children }: SwipeToD
       enabled={isEnabled}
       overshootRight={false}
       renderRightActions={renderAction}
-      containerStyle={styles.container}
-      childrenContainerStyle={styles.content}
+      containerStyle={[styles.grow, { overflow }]}
+      childrenContainerStyle={styles.grow}
     >
       {children}
     </Swipeable>
@@ -63,8 +66,7 @@ function DeleteAction({ progress, onPress }: { progress: SharedValue<number>; on
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flexGrow: 1, overflow: 'visible' },
-  content: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   action: {
     flex: 1,
     width: 84,
