@@ -37,13 +37,14 @@ export function ActionSheet({
           <ListRow
             key={label}
             title={label}
-            titleColor={isDestructive ? 'danger' : 'text'}
+            titleColor={disabledReason ? 'textMuted' : isDestructive ? 'danger' : 'text'}
             subtitle={disabledReason}
             icon={icon}
-            tone={isDestructive ? 'danger' : 'neutral'}
+            tone={isDestructive && !disabledReason ? 'danger' : 'neutral'}
             hasChevron={false}
             isLocked={isLocked}
             isDisabled={disabledReason !== undefined}
+            isDimmed={false}
             onPress={() => {
               onClose();
               onPress();

@@ -17,6 +17,8 @@ export interface TouchableProps extends Omit<
 > {
   onPress?(): unknown;
   isDisabled?: boolean;
+  /** Defaults to isDisabled. False keeps a reason inside the control readable. */
+  isDimmed?: boolean;
   /** Accepts every tap, for steppers and toggles. By default a double tap counts once. */
   isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -27,6 +29,7 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   onPress,
   isDisabled = false,
+  isDimmed = isDisabled,
   isRepeatable = false,
   style,
   ...props
@@ -34,7 +37,7 @@ export function Touchable({
   const handleGuardedPress = useGuardedPress(onPress);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
-    opacity: isDisabled ? DISABLED_OPACITY : 1 - pressProgress.get() * PRESSED_OPACITY_DROP,
+    opacity: isDimmed ? DISABLED_OPACITY : 1 - pressProgress.get() * PRESSED_OPACITY_DROP,
     transform: [{ scale: 1 - pressProgress.get() * PRESSED_SCALE_DROP }],
   }));
 

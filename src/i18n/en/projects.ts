@@ -31,7 +31,7 @@ export const projects = {
   },
   detail: {
     newMeasurement: 'New measurement',
-    inProgress: 'Stop the current measurement before you start another.',
+    inProgress: 'Stop the current measurement to start another.',
     exportProject: 'Export project',
     exportMeasurement: 'Export measurement',
     emptyTitle: 'No measurements yet',
