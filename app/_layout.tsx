@@ -18,6 +18,7 @@ export default function RootLayout() {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="live" options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen name="subscription" options={{ animation: 'slide_from_bottom' }} />
           </Stack>
         </ScreenBannerContext>
       </BottomSheetModalProvider>

@@ -15,10 +15,14 @@ export interface PendingAction {
 export const usePendingActionStore = create<{ pendingAction?: PendingAction }>(() => ({}));
 
 export function useEntitlement() {
-  const { records } = useDependencies();
+  const { records, clock } = useDependencies();
   return useQuery({
     queryKey: ['entitlement'],
-    queryFn: () => records.entitlement.get(),
+    async queryFn() {
+      const entitlement = await records.entitlement.get();
+      // A lapse leaves the record unchanged, so it is tier that makes the observers render.
+      return { ...entitlement, tier: getTier(entitlement, clock.getNow()) };
+    },
     meta: { recordTypes: ['entitlement'] },
   });
 }

@@ -3,6 +3,7 @@ import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { watchLapse } from '@/lib/entitlement/watch-lapse';
 import { RECORD_FORMAT_VERSION } from '@/lib/storage/record-codec';
 import { QUERY_CACHE_KEY, type RecordType } from '@/lib/storage/record-store';
 
@@ -46,9 +47,17 @@ function shouldDehydrateQuery(query: Query): boolean {
   return query.meta?.isPersisted === true && query.state.status === 'success';
 }
 
+async function refetchRecordQueries(queryClient: QueryClient, recordType: RecordType) {
+  const predicate = (query: Query) => query.meta?.recordTypes?.includes(recordType) === true;
+  // Invalidation alone keeps a first fetch that started before the write.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
 /** Queries read from the record store, which is the source of truth; the persister is a cache. */
 export function QueryProvider({ onMutationError, children }: QueryProviderProps) {
-  const { keyValueStore, records } = useDependencies();
+  const dependencies = useDependencies();
+  const { keyValueStore, records } = dependencies;
   const [queryClient] = useState(() => createQueryClient(onMutationError));
   const [persistOptions] = useState(() => ({
     persister: createAsyncStoragePersister({ storage: keyValueStore, key: QUERY_CACHE_KEY }),
@@ -57,14 +66,12 @@ export function QueryProvider({ onMutationError, children }: QueryProviderProps)
   }));
 
   useEffect(
-    () =>
-      records.subscribe(async (recordType) => {
-        const predicate = (query: Query) => query.meta?.recordTypes?.includes(recordType) === true;
-        // Invalidation alone keeps a first fetch that started before the write.
-        await queryClient.cancelQueries({ predicate });
-        await queryClient.invalidateQueries({ predicate });
-      }),
+    () => records.subscribe((recordType) => refetchRecordQueries(queryClient, recordType)),
     [records, queryClient],
+  );
+  useEffect(
+    () => watchLapse(dependencies, () => refetchRecordQueries(queryClient, 'entitlement')),
+    [dependencies, queryClient],
   );
 
   return (

@@ -39,7 +39,7 @@ export function restorePurchases(store: Store): Promise<StoreOutcome> {
   return requestEntitlement(store, () => store.billing.restore());
 }
 
-/** Renews the cached entitlement. Runs at launch and on each return to the foreground. */
+/** Renews the cached entitlement. Needs no action by the user. */
 export function refreshEntitlement(store: Store): Promise<StoreOutcome> {
   return requestEntitlement(store, () => store.billing.getEntitlement());
 }

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Notice } from '@/components/ui';
+import type { StoreRequestMutation } from '@/hooks/useSubscription';
+import type { Offering } from '@/services';
+
+const OUTCOME_TONES = {
+  noSubscription: 'neutral',
+  cancelled: 'neutral',
+  declined: 'danger',
+  offline: 'warning',
+  unreachable: 'warning',
+} as const;
+
+interface PurchaseFooterProps {
+  offering: Offering | undefined;
+  request: StoreRequestMutation;
+  isOnline: boolean;
+}
+
+export function PurchaseFooter({ offering, request, isOnline }: PurchaseFooterProps) {
+  const { t } = useTranslation();
+  const outcome = isOnline ? request.data : 'offline';
+  const pendingType = request.isPending ? request.variables.type : undefined;
+  const isDisabled = request.isPending || !isOnline;
+  const label = offering
+    ? t('subscription.subscribeFor', {
+        price: offering.priceText,
+        unit: t(`subscription.offerings.${offering.period}.unit`),
+      })
+    : t('subscription.subscribe');
+
+  return (
+    <>
+      {outcome && outcome !== 'premium' && (
+        <Notice tone={OUTCOME_TONES[outcome]} message={t(`subscription.outcomes.${outcome}`)} />
+      )}
+      <Column>
+        <Button
+          label={label}
+          isBusy={pendingType === 'purchase'}
+          isDisabled={isDisabled || !offering}
+          onPress={() => offering && request.mutate({ type: 'purchase', offeringId: offering.id })}
+        />
+        <Button
+          variant="link"
+          size="small"
+          label={t('subscription.restore')}
+          isBusy={pendingType === 'restore'}
+          isDisabled={isDisabled}
+          onPress={() => request.mutate({ type: 'restore' })}
+        />
+      </Column>
+    </>
+  );
+}
