@@ -1,14 +1,21 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 
+import { buildSync } from 'esbuild';
+
 const RUN_TIMEOUT_MS = 300_000;
 
 let days: { recordCount: number; heapBytes: number }[];
 
 // A separate process has a heap of its own, and runs many times faster than Jest's sandbox.
 beforeAll(() => {
-  const script = join(__dirname, 'support/endurance-run.ts');
-  const output = execFileSync(process.execPath, ['--expose-gc', '--import', 'tsx', script]);
+  const { outputFiles } = buildSync({
+    entryPoints: [join(__dirname, 'support/endurance-run.ts')],
+    bundle: true,
+    platform: 'node',
+    write: false,
+  });
+  const output = execFileSync(process.execPath, ['--expose-gc'], { input: outputFiles[0].text });
   days = String(output)
     .trim()
     .split('\n')

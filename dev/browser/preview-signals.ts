@@ -31,8 +31,8 @@ export function createPreviewSignal({ signal, levelDb, frequencyHz }: PreviewSet
       return modulateSignal(modulateSignal(createAmbientNoise(levelDb), 5, 23), 2, 6.7);
     case 'plant':
       return mixSignals(
-        modulateSignal(createAmbientNoise(levelDb - 3), 2, 17),
-        createTone(levelDb - 3, 100),
+        modulateSignal(createAmbientNoise(levelDb - 7), 2, 17),
+        createTone(levelDb - 1, 100),
       );
     case 'tone':
       return createTone(levelDb, frequencyHz);

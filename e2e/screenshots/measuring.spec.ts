@@ -43,7 +43,7 @@ test('live', async ({ app, page, takeScreenshots }) => {
 
   await app.configure({ signal: 'plant' });
   await app.advance(4);
-  await page.getByRole('radio', { name: 'Spectrum' }).click();
+  await page.getByLabel('Spectrum', { exact: true }).click();
   await takeScreenshots('live/spectrum');
 
   await app.pressButton('Minimise, keep measuring');

@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export const typography = {
+  displayLarge: { fontSize: 152, lineHeight: 160, fontWeight: '500', letterSpacing: -5 },
   display: { fontSize: 96, lineHeight: 104, fontWeight: '500', letterSpacing: -3 },
   hero: { fontSize: 64, lineHeight: 72, fontWeight: '500', letterSpacing: -2 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },

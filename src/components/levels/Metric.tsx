@@ -35,8 +35,8 @@ export function Metric({ label, value, color }: MetricProps) {
 interface LevelMetricProps extends LabelledLevel {
   isLowerBound?: boolean;
   color?: ColorName;
-  /** 'hero' and 'display' also show the unit. */
-  size?: 'metric' | 'hero' | 'display';
+  /** From 'hero' up, the unit is shown too. */
+  size?: 'heading' | 'metric' | 'hero' | 'display' | 'displayLarge';
 }
 
 /** A level symbol above its value. */
@@ -48,7 +48,7 @@ export function LevelMetric({
   size = 'metric',
 }: LevelMetricProps) {
   const { t } = useTranslation();
-  const isLarge = size !== 'metric';
+  const isLarge = size !== 'heading' && size !== 'metric';
   return (
     <Column accessible aria-label={getSpokenLevel(subscript, levelDb, isLowerBound)} gap="xxs">
       <View aria-hidden>

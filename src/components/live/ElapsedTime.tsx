@@ -8,7 +8,12 @@ import { useElapsedS } from '@/hooks/useRecorder';
 import { getDurationLimitS } from '@/lib/recording/duration-limit';
 import { spacing } from '@/theme';
 
-export function ElapsedTime({ measurement }: { measurement: Measurement }) {
+interface ElapsedTimeProps {
+  measurement: Measurement;
+  isCompact: boolean;
+}
+
+export function ElapsedTime({ measurement, isCompact }: ElapsedTimeProps) {
   const { t } = useTranslation();
   const elapsedS = useElapsedS();
   const limitS = getDurationLimitS(measurement);
@@ -20,7 +25,12 @@ export function ElapsedTime({ measurement }: { measurement: Measurement }) {
         role="timer"
         aria-label={t('live.elapsed', { duration: formatDuration(elapsedS) })}
       >
-        <Text variant="metric" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+        <Text
+          variant={isCompact ? 'heading' : 'metric'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
           {formatElapsed(elapsedS)}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>

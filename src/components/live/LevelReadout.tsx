@@ -1,9 +1,9 @@
-import round from 'lodash/round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LevelMetric } from '@/components/levels';
+import { LevelMetric, LevelSymbol } from '@/components/levels';
 import { Column, Row, Text } from '@/components/ui';
+import { getLimitExcessDb, getLimitOutcome } from '@/core/assessment';
 import { getTraceSubscript } from '@/core/format/level-symbols';
 import { formatLevel } from '@/core/format/numbers';
 import type { Measurement } from '@/core/records';
@@ -11,7 +11,7 @@ import { useRecorderState } from '@/hooks/useRecorder';
 
 interface LevelReadoutProps {
   measurement: Measurement;
-  size: 'hero' | 'display';
+  size: 'hero' | 'display' | 'displayLarge';
 }
 
 export function LevelReadout({ measurement, size }: LevelReadoutProps) {
@@ -54,24 +54,24 @@ function Countdown({ size }: Pick<LevelReadoutProps, 'size'>) {
 
 function LimitMargin({ limitDb }: { limitDb: number }) {
   const { t } = useTranslation();
-  const laeq = useRecorderState(({ live }) => live?.levels.laeq);
-  const marginDb = laeq === undefined ? undefined : round(round(laeq, 1) - limitDb, 1);
-  const parts: string[] = [t('live.limit.value', { level: formatLevel(limitDb) })];
-  if (marginDb !== undefined) {
-    const relation = marginDb === 0 ? 'equal' : marginDb > 0 ? 'above' : 'below';
-    parts.push(t(`live.limit.${relation}`, { margin: formatLevel(Math.abs(marginDb)) }));
-  }
+  const levels = useRecorderState(({ live }) => live?.levels);
+  if (levels?.laeq === undefined) return null;
+  const excessDb = getLimitExcessDb(levels.laeq, limitDb);
+  const color = excessDb > 0 ? 'danger' : 'textMuted';
 
   return (
-    <Text
-      variant="captionStrong"
-      color={(marginDb ?? 0) > 0 ? 'danger' : 'textMuted'}
-      maxFontSizeMultiplier={1.2}
-      style={styles.margin}
-    >
-      {parts.join(' · ')}
-    </Text>
+    <Row accessible gap="xs" style={styles.margin}>
+      <LevelSymbol subscript="Aeq" color={color} />
+      <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {t(`live.limit.${getLimitOutcome(excessDb, levels.isLowerBound)}`, {
+          margin: formatLevel(Math.abs(excessDb)),
+          limit: formatLevel(limitDb),
+        })}
+      </Text>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ margin: { position: 'absolute', top: 3, right: 0 } });
+const styles = StyleSheet.create({
+  margin: { position: 'absolute', top: 3, right: 0, maxWidth: '85%' },
+});

@@ -1,8 +1,11 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, SegmentedControl, Text } from '@/components/ui';
+import { Card, Column, IconButton, SegmentedControl, Text } from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { spacing } from '@/theme';
@@ -10,17 +13,17 @@ import { spacing } from '@/theme';
 import { LiveGraph } from './LiveGraph';
 import { LiveSpectrum } from './LiveSpectrum';
 
-const MIN_CARD_HEIGHT = 190;
+const CHART_ICONS = { history: ChartSpline, spectrum: ChartColumn };
 
-type ChartName = 'history' | 'spectrum';
+type ChartName = keyof typeof CHART_ICONS;
 
 interface LiveChartsProps {
   measurement: Measurement;
-  /** Shows the spectrum below the graph where the tier allows it. */
-  isShowingBoth: boolean;
+  /** 'stacked' shows both charts where the tier allows; 'compact' switches with one button. */
+  layout: 'compact' | 'tabs' | 'stacked';
 }
 
-export function LiveCharts({ measurement, isShowingBoth }: LiveChartsProps) {
+export function LiveCharts({ measurement, layout }: LiveChartsProps) {
   const { t } = useTranslation();
   const { isAllowed, runGated } = usePremiumGate();
   const [selectedChart, selectChart] = useState<ChartName>('history');
@@ -28,7 +31,29 @@ export function LiveCharts({ measurement, isShowingBoth }: LiveChartsProps) {
   const canViewBands = isAllowed(viewBands);
   const charts = { history: <LiveGraph measurement={measurement} />, spectrum: <LiveSpectrum /> };
 
-  if (isShowingBoth && canViewBands) {
+  function showChart(name: ChartName): void {
+    if (name === 'spectrum') runGated(viewBands, () => selectChart(name));
+    else selectChart(name);
+  }
+
+  if (layout === 'compact') {
+    const otherChart = selectedChart === 'history' ? 'spectrum' : 'history';
+    const label = t(`live.chart.${otherChart}`);
+    return (
+      <Card style={styles.compactCard}>
+        {charts[selectedChart]}
+        <IconButton
+          icon={canViewBands ? CHART_ICONS[otherChart] : Lock}
+          iconSize={18}
+          color="textMuted"
+          label={canViewBands ? label : t('common.premiumLabel', { label })}
+          onPress={() => showChart(otherChart)}
+        />
+      </Card>
+    );
+  }
+
+  if (layout === 'stacked' && canViewBands) {
     return (
       <Column gap="lg" style={styles.stack}>
         {(['history', 'spectrum'] as const).map((name) => (
@@ -44,7 +69,7 @@ export function LiveCharts({ measurement, isShowingBoth }: LiveChartsProps) {
   }
 
   return (
-    <Card style={[styles.card, styles.compactCard]}>
+    <Card style={styles.card}>
       <SegmentedControl<ChartName>
         label={t('live.chart.label')}
         isLabelHidden
@@ -53,9 +78,7 @@ export function LiveCharts({ measurement, isShowingBoth }: LiveChartsProps) {
           { value: 'spectrum', label: t('live.chart.spectrum'), isLocked: !canViewBands },
         ]}
         value={selectedChart}
-        onChange={(name) =>
-          name === 'spectrum' ? runGated(viewBands, () => selectChart(name)) : selectChart(name)
-        }
+        onChange={showChart}
       />
       {charts[selectedChart]}
     </Card>
@@ -64,6 +87,20 @@ export function LiveCharts({ measurement, isShowingBoth }: LiveChartsProps) {
 
 const styles = StyleSheet.create({
   stack: { flexGrow: 1 },
-  card: { flexGrow: 1, minHeight: MIN_CARD_HEIGHT, gap: spacing.xs, paddingBottom: spacing.sm },
-  compactCard: { paddingTop: spacing.md },
+  card: {
+    flexGrow: 1,
+    minHeight: 190,
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  compactCard: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    minHeight: 112,
+    gap: 0,
+    padding: 0,
+    paddingLeft: spacing.md,
+    paddingBottom: spacing.xxs,
+  },
 });

@@ -13,6 +13,8 @@ import { RunningValues } from './RunningValues';
 import { StatusPills } from './StatusPills';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+// In a narrower window three pills would wrap and push the graph out of view.
+const MIN_CLASS_BADGE_WIDTH = 360;
 
 /** Subscribes to no live value: each child selects the ones that it shows. */
 export function LiveLayout({ measurement }: { measurement: Measurement }) {
@@ -21,7 +23,12 @@ export function LiveLayout({ measurement }: { measurement: Measurement }) {
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const hasChartColumn = isWide && width > height;
   const gap = isCompact ? 'sm' : isWide ? 'lg' : 'md';
-  const charts = <LiveCharts measurement={measurement} isShowingBoth={isWide && !isCompact} />;
+  const charts = (
+    <LiveCharts
+      measurement={measurement}
+      layout={isCompact ? 'compact' : isWide ? 'stacked' : 'tabs'}
+    />
+  );
 
   return (
     <Row isFlexible align="stretch" gap="xl" style={styles.layout}>
@@ -30,12 +37,17 @@ export function LiveLayout({ measurement }: { measurement: Measurement }) {
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.readings, { gap: spacing[gap] }]}
         >
-          <StatusPills deviceClass={measurement.deviceClass} />
+          <StatusPills
+            deviceClass={width >= MIN_CLASS_BADGE_WIDTH ? measurement.deviceClass : undefined}
+          />
           <Column gap={gap} justify="center" style={hasChartColumn && styles.readings}>
-            <LevelReadout measurement={measurement} size={isCompact ? 'hero' : 'display'} />
+            <LevelReadout
+              measurement={measurement}
+              size={isCompact ? 'hero' : isWide ? 'displayLarge' : 'display'}
+            />
             <LevelBar fullScaleDb={measurement.device.fullScaleDb} />
           </Column>
-          <RunningValues weightings={measurement} />
+          <RunningValues weightings={measurement} isCompact={isCompact} />
           {!hasChartColumn && charts}
         </ScrollView>
         <LiveControls measurement={measurement} isCompact={isCompact} />

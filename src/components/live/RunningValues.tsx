@@ -9,28 +9,33 @@ import { spacing } from '@/theme';
 // LAeq, LAFmax, LAFmin and LCpeak. The percentiles follow on Results.
 const RUNNING_SUMMARY_COUNT = 4;
 
-export function RunningValues({ weightings }: { weightings: Weightings }) {
+interface RunningValuesProps {
+  weightings: Weightings;
+  isCompact: boolean;
+}
+
+export function RunningValues({ weightings, isCompact }: RunningValuesProps) {
   const levels = useRecorderState(({ live }) => live?.levels);
   const labelledLevels = [
     ...getSummaryLevels(levels).slice(0, RUNNING_SUMMARY_COUNT),
     ...getSelectedLevels(weightings, levels?.selected),
   ];
 
-  return (
-    <Card style={styles.card}>
-      <MetricGrid>
-        {labelledLevels.map(({ subscript, levelDb }) => (
-          <LevelMetric
-            key={subscript}
-            subscript={subscript}
-            levelDb={levelDb}
-            isLowerBound={levels?.isLowerBound}
-            color={subscript === 'Aeq' ? 'accent' : 'text'}
-          />
-        ))}
-      </MetricGrid>
-    </Card>
+  const grid = (
+    <MetricGrid>
+      {labelledLevels.map(({ subscript, levelDb }) => (
+        <LevelMetric
+          key={subscript}
+          subscript={subscript}
+          levelDb={levelDb}
+          size={isCompact ? 'heading' : 'metric'}
+          isLowerBound={levels?.isLowerBound}
+          color={subscript === 'Aeq' ? 'accent' : 'text'}
+        />
+      ))}
+    </MetricGrid>
   );
+  return isCompact ? grid : <Card style={styles.card}>{grid}</Card>;
 }
 
 const styles = StyleSheet.create({

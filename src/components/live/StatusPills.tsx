@@ -7,7 +7,7 @@ import { useRecorderState } from '@/hooks/useRecorder';
 
 import { PHASE_TONES } from './phase-tones';
 
-export function StatusPills({ deviceClass }: { deviceClass: DeviceClass }) {
+export function StatusPills({ deviceClass }: { deviceClass?: DeviceClass }) {
   const { t } = useTranslation();
   const phase = useRecorderState((state) => state.phase);
   const overloadCount = useRecorderState(({ live }) => live?.overloadCount ?? 0);
@@ -16,7 +16,7 @@ export function StatusPills({ deviceClass }: { deviceClass: DeviceClass }) {
     <Row isWrapping justify="space-between" gap="xs" aria-live="polite">
       <Row gap="xs">
         <Pill label={t(`live.phases.${phase}`)} tone={PHASE_TONES[phase]} />
-        <DeviceClassBadge deviceClass={deviceClass} />
+        {deviceClass && <DeviceClassBadge deviceClass={deviceClass} />}
       </Row>
       {overloadCount > 0 ? (
         <Pill label={t('live.overload', { count: overloadCount })} tone="danger" />

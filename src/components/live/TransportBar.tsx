@@ -29,7 +29,7 @@ export function TransportBar({ measurement, isCompact }: TransportBarProps) {
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const isPaused = phase === 'paused';
   const isActive = isPaused || phase === 'running';
-  const shared = { slotSize: isCompact ? 58 : 70, isDisabled: !isActive };
+  const shared = { slotSize: isCompact ? 54 : 70, isDisabled: !isActive };
 
   function confirmStop(): Promise<void> {
     setIsConfirmingStop(false);
@@ -38,8 +38,8 @@ export function TransportBar({ measurement, isCompact }: TransportBarProps) {
 
   return (
     <Row gap={isCompact ? 'md' : 'lg'}>
-      <ElapsedTime measurement={measurement} />
-      <ExcludeButton {...shared} />
+      <ElapsedTime measurement={measurement} isCompact={isCompact} />
+      <ExcludeButton {...shared} isCompact={isCompact} />
       <TransportButton
         {...shared}
         variant="primary"
@@ -68,7 +68,13 @@ export function TransportBar({ measurement, isCompact }: TransportBarProps) {
   );
 }
 
-function ExcludeButton({ slotSize, isDisabled }: { slotSize: number; isDisabled: boolean }) {
+interface ExcludeButtonProps {
+  slotSize: number;
+  isDisabled: boolean;
+  isCompact: boolean;
+}
+
+function ExcludeButton({ slotSize, isDisabled, isCompact }: ExcludeButtonProps) {
   const { t } = useTranslation();
   const recorder = useRecorder();
   const { isAllowed, runGated } = usePremiumGate();
@@ -88,7 +94,7 @@ function ExcludeButton({ slotSize, isDisabled }: { slotSize: number; isDisabled:
     <TransportButton
       variant="neutral"
       icon={Eraser}
-      label={t('live.exclusion.button', { duration })}
+      label={t(`live.exclusion.${isCompact ? 'shortButton' : 'button'}`, { duration })}
       spokenLabel={t('live.exclusion.label', { duration })}
       slotSize={slotSize}
       isDisabled={isDisabled || !(canExclude || isLocked)}

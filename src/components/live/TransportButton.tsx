@@ -9,8 +9,8 @@ import { radii, spacing } from '@/theme';
 
 const VARIANTS = {
   primary: { background: 'accentSolid', foreground: 'onAccentSolid', scale: 1, isFilled: true },
-  danger: { background: 'dangerTint', foreground: 'danger', scale: 0.78, isFilled: true },
-  neutral: { background: 'fill', foreground: 'text', scale: 0.78, isFilled: false },
+  danger: { background: 'dangerTint', foreground: 'danger', scale: 0.82, isFilled: true },
+  neutral: { background: 'fill', foreground: 'text', scale: 0.82, isFilled: false },
 } as const;
 
 interface TransportButtonProps {

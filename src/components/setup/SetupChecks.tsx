@@ -6,24 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { MicrophoneChecks } from '@/components/devices/MicrophoneChecks';
 import { Button, ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
 import { formatBytes } from '@/core/format/bytes';
-import { formatDuration } from '@/core/format/durations';
 import type { MicrophoneConnection } from '@/hooks/useConnectedMicrophone';
 import { type Permission, usePermission } from '@/hooks/usePermission';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
-import { checkStorage } from '@/lib/recording/storage-check';
-import { useDependencies } from '@/providers/DependenciesProvider';
+import type { StorageCheck } from '@/lib/recording/storage-check';
 
 const PASSED = { icon: Check, tone: 'success' } as const;
 const WARNING = { icon: TriangleAlert, tone: 'warning' } as const;
 
 interface SetupChecksProps {
   connection: MicrophoneConnection;
-  plannedDurationS: number | undefined;
+  /** A failed check is left to StorageWarning. */
+  storage: StorageCheck | undefined;
 }
 
-export function SetupChecks({ connection, plannedDurationS }: SetupChecksProps) {
+export function SetupChecks({ connection, storage }: SetupChecksProps) {
   const { t } = useTranslation();
-  const freeBytes = useDependencies().dataFiles.getFreeBytes();
   const location = usePermission('locationSource');
   const camera = usePermission('camera');
   const { data: settings } = useSettings();
@@ -43,8 +41,12 @@ export function SetupChecks({ connection, plannedDurationS }: SetupChecksProps) 
         )}
         {isMissing(location) && <MissingPermissionRow kind="location" permission={location} />}
         {isMissing(camera) && <MissingPermissionRow kind="camera" permission={camera} />}
-        {freeBytes !== undefined && (
-          <StorageRow freeBytes={freeBytes} plannedDurationS={plannedDurationS} />
+        {storage?.status === 'ok' && (
+          <ListRow
+            {...PASSED}
+            title={t('setup.checks.storage.free', { size: formatBytes(storage.freeBytes) })}
+            subtitle={t('setup.checks.storage.ok')}
+          />
         )}
         {settings && (
           <SwitchRow
@@ -84,28 +86,6 @@ function MissingPermissionRow({ kind, permission }: MissingPermissionRowProps) {
           onPress={isDenied ? permission.openSettings : permission.request}
         />
       }
-    />
-  );
-}
-
-interface StorageRowProps {
-  freeBytes: number;
-  plannedDurationS: number | undefined;
-}
-
-function StorageRow({ freeBytes, plannedDurationS }: StorageRowProps) {
-  const { t } = useTranslation();
-  const { status, capacityS } = checkStorage(freeBytes, plannedDurationS);
-  const isOk = status === 'ok';
-  return (
-    <ListRow
-      {...(isOk ? PASSED : WARNING)}
-      title={t(isOk ? 'setup.checks.storage.free' : 'setup.checks.storage.onlyFree', {
-        size: formatBytes(freeBytes),
-      })}
-      subtitle={t(`setup.checks.storage.${status}`, {
-        duration: formatDuration(capacityS - (capacityS % 60)),
-      })}
     />
   );
 }

@@ -5,16 +5,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, NavBar, Notice, Screen, SplitView } from '@/components/ui';
 import { useConnectedMicrophone } from '@/hooks/useConnectedMicrophone';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useStartMeasurement } from '@/hooks/useMeasurementSetup';
 import { usePermission } from '@/hooks/usePermission';
 import { useMeasurementInProgress } from '@/hooks/useRecorder';
 import { getErrorMessage } from '@/lib/errors';
 import type { SetupDefaults } from '@/lib/recording/setup-defaults';
 import { getPlannedDurationS, setupFormSchema } from '@/lib/recording/setup-form';
+import { checkStorage } from '@/lib/recording/storage-check';
+import { useDependencies } from '@/providers/DependenciesProvider';
 
 import { DurationFields } from './DurationFields';
 import { OptionFields } from './OptionFields';
 import { SetupChecks } from './SetupChecks';
+import { StorageWarning } from './StorageWarning';
 import { WeightingFields } from './WeightingFields';
 
 interface SetupFormProps {
@@ -29,6 +33,9 @@ export function SetupForm({ projectId, defaults: { values, metadata, previous } 
     defaultValues: values,
   });
   const plannedDurationS = getPlannedDurationS(useWatch({ control, name: 'duration' }));
+  const freeBytes = useDependencies().dataFiles.getFreeBytes();
+  const storage = freeBytes === undefined ? undefined : checkStorage(freeBytes, plannedDurationS);
+  const isWide = useIsWide();
   const connection = useConnectedMicrophone(previous?.deviceId);
   const microphonePermission = usePermission('audioInput');
   const { startMeasurement, isStarting, error } = useStartMeasurement();
@@ -54,6 +61,7 @@ export function SetupForm({ projectId, defaults: { values, metadata, previous } 
     <>
       {blockedReason && <Notice message={blockedReason} />}
       {error && !blockedReason && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {storage && !blockedReason && <StorageWarning {...storage} />}
       <Button
         label={t('setup.start')}
         icon={Play}
@@ -84,18 +92,19 @@ export function SetupForm({ projectId, defaults: { values, metadata, previous } 
               control={control}
               name="name"
               label={t('setup.name')}
-              hint={previous && t('setup.series', { name: previous.name })}
+              hint={previous && t('setup.series')}
               selectTextOnFocus
               returnKeyType="done"
             />
             <WeightingFields control={control} />
             <DurationFields control={control} />
+            {isWide && <OptionFields control={control} />}
           </>
         }
         end={
           <>
-            <SetupChecks connection={connection} plannedDurationS={plannedDurationS} />
-            <OptionFields control={control} />
+            <SetupChecks connection={connection} storage={storage} />
+            {!isWide && <OptionFields control={control} />}
           </>
         }
       />

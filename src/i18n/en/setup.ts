@@ -22,7 +22,7 @@ export const setup = {
     limit: 'LAeq limit',
     limitHint: 'Optional. Drawn on the charts and compared in the report.',
   },
-  series: 'Settings and site conditions are taken from “{{name}}”.',
+  series: 'Settings and site conditions are carried over.',
   checks: {
     title: 'Before you start',
     allow: 'Allow',
@@ -41,10 +41,9 @@ export const setup = {
     },
     storage: {
       free: '{{size}} free',
-      onlyFree: 'Only {{size}} free',
       ok: 'Enough storage for this measurement',
-      low: 'Free up storage before a long measurement or photos',
-      insufficient: 'Room for about {{duration}}, less than you have planned',
+      low: 'Only {{size}} of storage is free.',
+      insufficient: 'Only {{size}} of storage is free: room for about {{duration}}.',
     },
     background: 'Continue with the screen locked',
     backgroundOn: 'Also while you use other apps',

@@ -1,5 +1,6 @@
 const WINDOW_MS = 10_000;
 const LAG_RISE_THRESHOLD_MS = 250;
+const MIN_FINAL_WINDOW_MS = 1000;
 
 /**
  * Finds dropped frames from the lag of the frame count behind a monotonic clock. A busy
@@ -7,7 +8,7 @@ const LAG_RISE_THRESHOLD_MS = 250;
  */
 export class DroppedFrameDetector {
   private baselineLagMs = Infinity;
-  private window?: { startMs: number; startAudioMs: number; minLagMs: number };
+  private window?: { startMs: number; startAudioMs: number; lengthMs: number; minLagMs: number };
 
   /** Takes the total audio delivered at monotonicMs; returns the newly found loss, usually 0. */
   findDroppedMs(audioMs: number, monotonicMs: number): number {
@@ -19,14 +20,24 @@ export class DroppedFrameDetector {
     const window = (this.window ??= {
       startMs: monotonicMs,
       startAudioMs: audioMs,
+      lengthMs: 0,
       minLagMs: lagMs,
     });
     window.minLagMs = Math.min(window.minLagMs, lagMs);
     this.baselineLagMs = Math.min(this.baselineLagMs, lagMs);
 
-    const windowMs = Math.min(monotonicMs - window.startMs, audioMs - window.startAudioMs);
-    if (windowMs < WINDOW_MS) return 0;
+    window.lengthMs = Math.min(monotonicMs - window.startMs, audioMs - window.startAudioMs);
+    return this.closeWindow(WINDOW_MS);
+  }
 
+  /** Returns the loss in the unfinished window, when the capture ends. */
+  findFinalDroppedMs(): number {
+    return this.closeWindow(MIN_FINAL_WINDOW_MS);
+  }
+
+  private closeWindow(minLengthMs: number): number {
+    const { window } = this;
+    if (!window || window.lengthMs < minLengthMs) return 0;
     const droppedMs = this.hasLagRisen(window.minLagMs) ? window.minLagMs - this.baselineLagMs : 0;
     // Following each window's minimum ignores the slow drift between the two clocks.
     this.baselineLagMs = window.minLagMs;

@@ -126,6 +126,14 @@ describe('gaps', () => {
     audioInput.advance(12);
     expect(await stop()).toMatchObject({ spanS: 15, durationS: 13 });
   });
+
+  it('stores frames dropped 2 s before the stop as a gap', async () => {
+    const { audioInput, stop } = await startRecording();
+    audioInput.advance(1);
+    audioInput.dropFrames(2);
+    audioInput.advance(2);
+    expect(await stop()).toMatchObject({ spanS: 5, durationS: 3 });
+  });
 });
 
 describe('background audio', () => {

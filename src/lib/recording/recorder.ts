@@ -48,11 +48,11 @@ export class Recorder {
       const { listener, attach } = createDeferredListener();
       const opened = await openMeasurement(this.dependencies, request, listener);
       this.session = new RecordingSession(this.dependencies, opened, this.store, (cause) =>
-        this.interruptOrComplete(cause),
+        this.endSession(cause),
       );
       attach({
         onSamples: (samples) => this.session?.processSamples(samples),
-        onInterruption: (cause) => this.interruptOrComplete(cause),
+        onInterruption: (cause) => this.endSession(cause),
         onPauseRequest: (isPaused) => void this.setPaused(isPaused),
       });
       saveStartPosition(this.dependencies, opened.measurement.id).catch(this.onError);
@@ -128,16 +128,15 @@ export class Recorder {
     session.setExcludedRanges(saved.excludedRanges);
   }
 
-  private interruptOrComplete(cause?: InterruptionCause): void {
+  private endSession(cause?: InterruptionCause): void {
     const { session } = this;
-    if (!session || !this.isCapturing) return;
-    session.blocks.close(cause);
-    void this.save(session);
+    if (session && this.isCapturing) void this.save(session, cause);
   }
 
-  private async save(session: RecordingSession): Promise<void> {
+  private async save(session: RecordingSession, interruption?: InterruptionCause): Promise<void> {
+    const isRetry = this.phase === 'saveFailed';
     this.store.setState({ phase: 'saving' });
-    const { cause } = session.close();
+    const { cause } = session.close(interruption);
     let nextState: RecorderState;
     try {
       const measurement = await endMeasurement(this.dependencies, session.measurementId, cause);
@@ -149,7 +148,8 @@ export class Recorder {
       this.session = undefined;
     } catch (error) {
       nextState = { phase: 'saveFailed' };
-      this.onError(error);
+      // The phase reports the first failure.
+      if (isRetry) this.onError(error);
     }
     // Released last, because iOS suspends a background app soon after its capture ends.
     await session.capture.stop();

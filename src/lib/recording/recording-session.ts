@@ -15,7 +15,7 @@ export class RecordingSession {
   readonly capture;
   readonly blocks;
 
-  private readonly meterSamples;
+  private readonly pipeline;
   private readonly unsubscribeFromLifecycle;
 
   /** onEnd is called when the session ends by itself, without cause at its duration limit. */
@@ -29,7 +29,7 @@ export class RecordingSession {
     this.measurementId = measurement.id;
     this.capture = capture;
     this.blocks = new BlockRecorder(dependencies, measurement, levelOffsetDb);
-    this.meterSamples = createSamplePipeline(clock, measurement, this.blocks);
+    this.pipeline = createSamplePipeline(clock, measurement, this.blocks);
 
     screenLock.setKeepAwake(!isBackgroundAudioEnabled);
     this.unsubscribeFromLifecycle = appLifecycle.subscribe((isInBackground) => {
@@ -45,7 +45,7 @@ export class RecordingSession {
   }
 
   processSamples(samples: Float32Array): void {
-    if (!this.blocks.end) this.meterSamples(samples);
+    if (!this.blocks.end) this.pipeline.process(samples);
     if (this.blocks.end) this.onEnd(this.blocks.end.cause);
     else this.publishProgress();
   }
@@ -61,11 +61,12 @@ export class RecordingSession {
   }
 
   /** Idempotent. Leaves the capture open. */
-  close(): RecordingEnd {
+  close(cause?: InterruptionCause): RecordingEnd {
+    this.pipeline.finish();
     this.unsubscribeFromLifecycle();
     this.dependencies.screenLock.setKeepAwake(false);
     this.publishAll();
-    return this.blocks.close();
+    return this.blocks.close(cause);
   }
 
   private publishProgress(): void {

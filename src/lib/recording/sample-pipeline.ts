@@ -5,12 +5,12 @@ import type { Clock } from '@/services';
 import type { BlockRecorder } from './block-recorder';
 import { DroppedFrameDetector } from './dropped-frame-detector';
 
-/** Returns a function that meters samples into blocks and stores dropped frames as a gap. */
+/** Meters samples into blocks and stores dropped frames as a gap. */
 export function createSamplePipeline(
   clock: Clock,
   { device: { sampleRate }, freqWeighting, timeWeighting }: Measurement,
   blocks: BlockRecorder,
-): (samples: Float32Array) => void {
+) {
   const meter = createLevelMeter({
     sampleRate,
     freqWeighting,
@@ -20,10 +20,13 @@ export function createSamplePipeline(
   const detector = new DroppedFrameDetector();
   let frameCount = 0;
 
-  return (samples) => {
-    frameCount += samples.length;
-    const audioMs = (frameCount / sampleRate) * 1000;
-    blocks.addGap(detector.findDroppedMs(audioMs, clock.getMonotonicMs()) / 1000);
-    meter.process(samples);
+  return {
+    process(samples: Float32Array): void {
+      frameCount += samples.length;
+      const audioMs = (frameCount / sampleRate) * 1000;
+      blocks.addGap(detector.findDroppedMs(audioMs, clock.getMonotonicMs()) / 1000);
+      meter.process(samples);
+    },
+    finish: () => blocks.addGap(detector.findFinalDroppedMs() / 1000),
   };
 }
