@@ -162,7 +162,7 @@ it('names a tone on the live spectrum', async () => {
   services.audioInput.signal = mixSignals(createNoise(50), createTone(60, 500));
   await playAudio(services, 3);
   await press('Spectrum', 'radio');
-  expect(screen.getByText(/Tone.*500 Hz/)).toBeOnTheScreen();
+  expect(screen.getByText('Prominent tone at 500 Hz')).toBeOnTheScreen();
 });
 
 it('opens Subscription for the spectrum on the free tier', async () => {

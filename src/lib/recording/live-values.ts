@@ -46,7 +46,8 @@ export class RecentRecords {
       isPaused: hasFlag(record, 0, RecordFlag.paused),
       isOverloaded: hasFlag(record, 0, RecordFlag.overload),
     });
-    if (this.blocks.length > RECENT_BLOCK_COUNT) this.blocks.shift();
+    // Trimmed in batches, because shift moves every element on Hermes.
+    if (this.blocks.length === 2 * RECENT_BLOCK_COUNT) this.blocks.splice(0, RECENT_BLOCK_COUNT);
     this.spectrumRecords.push(record);
     if (this.spectrumRecords.length > SPECTRUM_BLOCK_COUNT) this.spectrumRecords.shift();
   }
@@ -56,7 +57,7 @@ export class RecentRecords {
   }
 
   getBlocks(): LiveBlock[] {
-    return this.blocks.slice();
+    return this.blocks.slice(-RECENT_BLOCK_COUNT);
   }
 
   getSpectrum(): BandLevel[] {
