@@ -109,6 +109,16 @@ describe('A calibrated measurement', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('is not checked with another unit of its model', async () => {
+    const { services, device } = await connectCalibratedMicrophone();
+    await measureTone(services);
+    await act(() => addUnit(services, device, { channelIndex: 0, serialNumber: '7180021' }));
+    await press(/^Check calibration/);
+    await press(/7180021/, 'radio');
+    expect(screen.getByText(/^This measurement was made with/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+  });
+
   it("offers no check once the microphone's sensitivity has changed", async () => {
     const { services, device } = await connectCalibratedMicrophone();
     await measureTone(services);

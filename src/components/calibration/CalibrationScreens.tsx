@@ -14,7 +14,7 @@ import {
   QueryState,
   Screen,
 } from '@/components/ui';
-import { isCalibratable } from '@/core/microphones/device-status';
+import { isCalibratable, isSameConfiguration } from '@/core/microphones/device-status';
 import type { Calibration } from '@/core/records';
 import { useConnectedMicrophone } from '@/hooks/useConnectedMicrophone';
 import { useDeviceStatus } from '@/hooks/useDevices';
@@ -23,6 +23,7 @@ import { useSettings } from '@/hooks/useSettings';
 
 import { CalibratorScreen } from './CalibratorScreen';
 import { ManualOffsetScreen } from './ManualOffsetScreen';
+import { UnitConfirmation } from './UnitConfirmation';
 
 interface DeviceCalibrationProps {
   deviceId: string;
@@ -45,7 +46,12 @@ export function DeviceCalibration({ deviceId, checkedCalibration }: DeviceCalibr
               <CalibratorScreen
                 status={status}
                 settings={settings}
-                checkedCalibration={checkedCalibration?.traceable ? checkedCalibration : undefined}
+                checkedCalibration={
+                  checkedCalibration?.traceable &&
+                  isSameConfiguration(checkedCalibration.device, status.device)
+                    ? checkedCalibration
+                    : undefined
+                }
               />
             ) : (
               <ManualOffsetScreen status={status} settings={settings} />
@@ -66,8 +72,10 @@ export function MeasurementCalibration({ measurementId }: { measurementId: strin
       title={t('calibration.checkTitle')}
       notFoundTitle={t('common.notFound.measurement')}
     >
-      {({ deviceId, calibration }) => (
-        <DeviceCalibration deviceId={deviceId} checkedCalibration={calibration} />
+      {({ device, calibration }) => (
+        <UnitConfirmation device={device}>
+          <DeviceCalibration deviceId={device.id} checkedCalibration={calibration} />
+        </UnitConfirmation>
       )}
     </QueryScreen>
   );

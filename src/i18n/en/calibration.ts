@@ -15,6 +15,7 @@ export const calibration = {
     message: 'Stop the measurement before you calibrate.',
     action: 'Go to the measurement',
   },
+  otherUnit: 'This measurement was made with {{name}}. Plug that one in to check it.',
   connect: {
     title: 'Microphone not connected',
     message: 'Plug in {{name}} to continue.',
