@@ -6,7 +6,7 @@ export interface FileStore {
   /** Returns the names of a directory's entries ('' is the root); none when path is missing. */
   listDirectory(path: string): string[];
   /** Returns up to byteCount bytes in a new buffer. Throws when the file is missing. */
-  readBytes(path: string, byteOffset: number, byteCount: number): Uint8Array;
+  readBytes(path: string, byteOffset: number, byteCount: number): Uint8Array<ArrayBuffer>;
   /** Creates the file and its parent directories when they are missing. */
   appendBytes(path: string, bytes: Uint8Array): void;
   /** Moves a file that another service or store produced to path, replacing any file there. */

@@ -66,7 +66,7 @@ export function* readChunks(
   path: string,
   byteOffset: number,
   byteCount: number,
-): Generator<Uint8Array> {
+): Generator<Uint8Array<ArrayBuffer>> {
   for (let doneCount = 0; doneCount < byteCount; doneCount += CHUNK_BYTE_COUNT) {
     const chunkByteCount = Math.min(CHUNK_BYTE_COUNT, byteCount - doneCount);
     const chunk = files.readBytes(path, byteOffset + doneCount, chunkByteCount);

@@ -1,4 +1,5 @@
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { strToU8, Zip, type ZipInputFile } from 'fflate';
 
 import { formatTime } from '@/core/format/times';
 import type { Steps } from '@/core/levels/steps';
@@ -40,15 +41,18 @@ function* writeArchive(
   const manifest: Manifest = { formatVersion: BACKUP_FORMAT_VERSION, entries: [] };
   let writtenBytes = 0;
 
-  function* addEntry(path: string, chunks: Iterable<Uint8Array>): Steps<void> {
-    const entry = new ZipPassThrough(path);
+  function* addEntry(path: string, chunks: Iterable<Uint8Array<ArrayBuffer>>): Steps<void> {
+    // crc-32 is about three times as fast on Hermes as the checksum of fflate's ZipPassThrough.
+    const entry: ZipInputFile = { filename: path, compression: 0, size: 0, crc: 0 };
     zip.add(entry);
     for (const chunk of chunks) {
-      entry.push(chunk);
+      entry.size += chunk.length;
+      entry.crc = computeCrc32(chunk, entry.crc);
+      entry.ondata?.(null, chunk, false);
       writtenBytes += chunk.length;
       yield Math.min(1, writtenBytes / sizeBytes);
     }
-    entry.push(new Uint8Array(), true);
+    entry.ondata?.(null, new Uint8Array(), true);
     manifest.entries.push({ path, sizeBytes: entry.size, crc32: entry.crc });
   }
 
