@@ -42,7 +42,7 @@ function* writeArchive(
   let writtenBytes = 0;
 
   function* addEntry(path: string, chunks: Iterable<Uint8Array<ArrayBuffer>>): Steps<void> {
-    // crc-32 is about three times as fast on Hermes as the checksum of fflate's ZipPassThrough.
+    // crc-32 is several times as fast on Hermes as the checksum of fflate's ZipPassThrough.
     const entry: ZipInputFile = { filename: path, compression: 0, size: 0, crc: 0 };
     zip.add(entry);
     for (const chunk of chunks) {
