@@ -16,7 +16,7 @@ export function getSubscriptionStatus(
   timeZone: string,
 ): SubscriptionStatus {
   const { premium, expiresAt } = entitlement;
-  const date = expiresAt && formatTime(expiresAt, timeZone, 'date');
+  const date = expiresAt ? formatTime(expiresAt, timeZone, 'date') : '';
 
   if (getTier(entitlement, now) === 'premium') {
     const description = date
