@@ -1,4 +1,7 @@
+import { interruptions } from '../src/i18n/en/interruptions';
 import { expect, test } from './support/fixtures';
+
+const { causes } = interruptions;
 
 test('keeps the dev panel hidden until F2 is pressed', async ({ app, page }) => {
   const resetButton = page.getByRole('button', { name: 'Reset everything' });
@@ -6,4 +9,35 @@ test('keeps the dev panel hidden until F2 is pressed', async ({ app, page }) => 
   await expect(resetButton).toBeHidden();
   await page.keyboard.press('F2');
   await expect(resetButton).toBeVisible();
+});
+
+test.describe('during a measurement', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.open('/projects/demo-depot/setup', { demos: ['depot'], input: 'usbClass2' });
+    await app.pressButton('Start');
+    await page.waitForURL('/live');
+    await app.advance(2);
+    await page.keyboard.press('F2');
+  });
+
+  const CAUSES_BY_BUTTON = {
+    Unplug: causes.disconnected,
+    'Change input': causes.inputChanged,
+    'Phone call': causes.call,
+    'Silence input': causes.silenced,
+    'Audio error': causes.audioError,
+  };
+
+  for (const [buttonName, cause] of Object.entries(CAUSES_BY_BUTTON)) {
+    test(`${buttonName} interrupts it with that cause`, async ({ app }) => {
+      await app.pressButton(buttonName);
+      await expect(app.getText(cause)).toBeVisible();
+    });
+  }
+
+  test('a full disk interrupts it with that cause', async ({ app, page }) => {
+    await page.getByLabel('Disk').selectOption('full');
+    await app.advance(2);
+    await expect(app.getText(causes.writeFailed)).toBeVisible();
+  });
 });

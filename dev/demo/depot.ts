@@ -127,9 +127,9 @@ async function saveYardMeasurements(writer: DemoWriter): Promise<void> {
           : 'measured';
       },
       getLevelDb: createLevelProfile(72, [
-        { atS: 70, peakDb: 110, widthS: 1.5 },
-        { atS: 118, peakDb: 96, widthS: 1.5 },
-        { atS: 155, peakDb: 109, widthS: 1.5 },
+        { atS: 70, peakDb: 105, widthS: 1.5 },
+        { atS: 118, peakDb: 94, widthS: 1.5 },
+        { atS: 155, peakDb: 105, widthS: 1.5 },
       ]),
     },
   });

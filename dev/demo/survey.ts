@@ -33,7 +33,7 @@ export async function saveSurvey(writer: DemoWriter): Promise<void> {
       {
         type: 'photo',
         tOffsetS: 60,
-        caption: 'Microphone position',
+        caption: 'School entrance',
         imageUri: SITE_PHOTOS.gatehouse,
       },
       { type: 'note', tOffsetS: 86_100, text: 'Windscreen dry and in place on collection.' },
