@@ -38,6 +38,11 @@ test.describe('during a measurement', () => {
   test('a full disk interrupts it with that cause', async ({ app, page }) => {
     await page.getByLabel('Disk').selectOption('full');
     await app.advance(2);
+    // The final record cannot be written either until storage is freed.
+    await app.getText('The results could not be saved').waitFor();
+    await page.getByLabel('Disk').selectOption('normal');
+    await page.keyboard.press('F2');
+    await app.pressButton('Try again');
     await expect(app.getText(causes.writeFailed)).toBeVisible();
   });
 });

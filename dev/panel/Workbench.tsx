@@ -10,9 +10,18 @@ export function isWorkbenchWindow(): boolean {
   return window === window.top && matchMedia('(min-width: 900px) and (pointer: fine)').matches;
 }
 
+/** Copies the app's route to the address bar, so that a reload returns to the same screen. */
+function mirrorRoute(frame: HTMLIFrameElement): void {
+  const appWindow = frame.contentWindow;
+  appWindow?.navigation?.addEventListener('currententrychange', () =>
+    history.replaceState(null, '', appWindow.location.href),
+  );
+}
+
 /** Runs the app in a frame, so that it sees the window size of a phone or a tablet. */
 function Workbench() {
   const [sizeName, setSizeName] = useState<ScreenSizeName>('phone');
+  const [initialUrl] = useState(location.href);
   const { width, height } = SCREEN_SIZES[sizeName];
 
   return (
@@ -29,7 +38,13 @@ function Workbench() {
             </option>
           ))}
         </select>
-        <iframe title="Levelbook" src={location.href} width={width} height={height} />
+        <iframe
+          title="Levelbook"
+          src={initialUrl}
+          width={width}
+          height={height}
+          onLoad={(event) => mirrorRoute(event.currentTarget)}
+        />
       </main>
       <aside id={PANEL_SLOT_ID} />
     </div>

@@ -59,6 +59,7 @@ body {
 }
 
 .workbench iframe {
+  max-width: 100%;
   min-height: 0;
   border: 0;
   border-radius: 24px;
