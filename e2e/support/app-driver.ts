@@ -83,16 +83,25 @@ export class AppDriver {
   }
 
   /** Drags one finger, which Playwright's touchscreen cannot do. */
-  async dragFinger(from: Point, to: Point): Promise<void> {
-    const session = await this.page.context().newCDPSession(this.page);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-    for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-      const fraction = step / DRAG_STEP_COUNT;
-      const point = {
+  dragFinger(from: Point, to: Point): Promise<void> {
+    return this.dragFingers([{ from, to }]);
+  }
+
+  /** Drags several fingers at once, as in a pinch. */
+  async dragFingers(paths: { from: Point; to: Point }[]): Promise<void> {
+    const getTouchPoints = (fraction: number) =>
+      paths.map(({ from, to }) => ({
         x: from.x + (to.x - from.x) * fraction,
         y: from.y + (to.y - from.y) * fraction,
-      };
-      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+      }));
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: getTouchPoints(0),
+    });
+    for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+      const touchPoints = getTouchPoints(step / DRAG_STEP_COUNT);
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
       await this.page.waitForTimeout(FRAME_DURATION_MS);
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
