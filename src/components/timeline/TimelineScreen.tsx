@@ -1,0 +1,90 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MediaSheet } from '@/components/capture/MediaSheet';
+import { HistorySection, type HistorySectionHandle } from '@/components/results/HistorySection';
+import { Column, Divider, EmptyState, NavBar, Screen } from '@/components/ui';
+import type { Measurement, MediaItem } from '@/core/records';
+import { useIsWide } from '@/hooks/useIsWide';
+import { spacing } from '@/theme';
+
+import { AddMediaButtons } from './AddMediaButtons';
+import { TimelineRow } from './TimelineRow';
+
+/** In a lower window a pinned chart would leave no room for the list. */
+const PINNED_CHART_MIN_WINDOW_HEIGHT = 780;
+
+interface TimelineScreenProps {
+  measurement: Measurement;
+  items: readonly MediaItem[];
+}
+
+/** Every item, in a virtualised list under or beside the time history. */
+export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { height, fontScale } = useWindowDimensions();
+  const listRef = useRef<FlashListRef<MediaItem>>(null);
+  const historyRef = useRef<HistorySectionHandle>(null);
+  const [editedItem, setEditedItem] = useState<MediaItem>();
+
+  const isChartPinned = isWide || height / fontScale >= PINNED_CHART_MIN_WINDOW_HEIGHT;
+  const chart = <HistorySection ref={historyRef} measurement={measurement} />;
+
+  function showOffset(offsetS: number) {
+    historyRef.current?.showOffset(offsetS);
+    if (!isChartPinned) listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  return (
+    <Screen
+      width="wide"
+      isScrollable={false}
+      header={<NavBar title={t('capture.timeline.title')} />}
+      footer={<AddMediaButtons measurement={measurement} />}
+    >
+      <Column isFlexible gap="sm" style={isWide && styles.sideBySide}>
+        {isChartPinned && (
+          <Column isFlexible={isWide} style={styles.gutter}>
+            {chart}
+          </Column>
+        )}
+        <Column isFlexible>
+          <FlashList
+            ref={listRef}
+            data={items}
+            keyExtractor={({ id }) => id}
+            getItemType={({ type }) => type}
+            renderItem={({ item }) => (
+              <TimelineRow
+                siteClock={measurement}
+                item={item}
+                onSelectOffset={showOffset}
+                onEdit={setEditedItem}
+              />
+            )}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponent={isChartPinned ? null : <View style={styles.header}>{chart}</View>}
+            ListEmptyComponent={<EmptyState title={t('capture.timeline.emptyTitle')} />}
+            contentContainerStyle={styles.gutter}
+          />
+        </Column>
+      </Column>
+      {editedItem && (
+        <MediaSheet
+          measurement={measurement}
+          item={editedItem}
+          onClose={() => setEditedItem(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  gutter: { paddingHorizontal: spacing.lg },
+  header: { paddingBottom: spacing.sm },
+});
