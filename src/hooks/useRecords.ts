@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import sortBy from 'lodash/sortBy';
 
+import { listMediaItems } from '@/lib/media/media-items';
 import { listProjectMeasurements } from '@/lib/storage/project-measurements';
 import { useDependencies } from '@/providers/DependenciesProvider';
 
@@ -38,10 +38,7 @@ export function useMediaItems(measurementId: string) {
   const { records } = useDependencies();
   return useQuery({
     queryKey: ['mediaItems', measurementId],
-    queryFn: async () => {
-      const list = await records.getMediaItems(measurementId).list();
-      return { ...list, records: sortBy(list.records, 'tOffsetS') };
-    },
+    queryFn: () => listMediaItems({ records }, measurementId),
     meta: { recordTypes: ['mediaItem'] },
   });
 }

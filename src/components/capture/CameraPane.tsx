@@ -74,7 +74,11 @@ function MeasurementStatus({ measurementId }: { measurementId: string }) {
   const phase = useRecorderState((state) => state.phase);
   const elapsed = formatElapsed(useElapsedS());
   return (
-    <Text variant="bodyStrong" color={isMeasuring ? PHASE_TONES[phase] : 'textMuted'} align="center">
+    <Text
+      variant="bodyStrong"
+      color={isMeasuring ? PHASE_TONES[phase] : 'textMuted'}
+      align="center"
+    >
       {isMeasuring
         ? t('live.banner.status', { phase: t(`live.phases.${phase}`), elapsed })
         : t('capture.camera.later')}

@@ -35,7 +35,9 @@ function PermissionState({ permission }: { permission: Permission }) {
       icon={CameraOff}
       tone="warning"
       title={t('capture.camera.permissionTitle')}
-      message={t(`capture.camera.${isMeasuring ? 'permissionWhileMeasuring' : 'permissionMessage'}`)}
+      message={t(
+        `capture.camera.${isMeasuring ? 'permissionWhileMeasuring' : 'permissionMessage'}`,
+      )}
     >
       {isMeasuring ? (
         <Button variant="secondary" label={t('common.back')} onPress={goBack} />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Timeline } from '@/components/timeline/Timeline';
 import {
   goBack,
   NavBar,
@@ -87,6 +88,7 @@ export function EditScreen({
           </>
         }
       />
+      <Timeline measurement={measurement} footnote={t('capture.timeline.savedAtOnce')} />
       {discardDialog}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CaptureBar } from '@/components/capture/CaptureBar';
 import { Button, Column, Notice } from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import { useRecorder, useRecorderState } from '@/hooks/useRecorder';
@@ -21,6 +22,7 @@ export function LiveControls({ measurement, isCompact }: LiveControlsProps) {
 
   return (
     <Column gap={isCompact ? 'sm' : 'md'} style={styles.controls}>
+      <CaptureBar measurement={measurement} isCompact={isCompact} />
       {phase === 'countdown' && (
         <Button variant="secondary" label={t('live.cancelStart')} onPress={() => recorder.stop()} />
       )}

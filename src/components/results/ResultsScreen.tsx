@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { CalibrationCard } from '@/components/calibration/CalibrationCard';
 import { DriftNotice } from '@/components/calibration/DriftNotice';
 import { InterruptionNotice } from '@/components/live/InterruptionNotice';
+import { PositionCard } from '@/components/timeline/PositionCard';
+import { Timeline } from '@/components/timeline/Timeline';
 import {
   Button,
   EqualRow,
@@ -30,7 +32,7 @@ import { useHistoryFocus } from './useHistoryFocus';
 
 export function ResultsScreen({ measurement }: { measurement: Measurement }) {
   const { t } = useTranslation();
-  const { scrollRef, contentRef, historyFrameRef, historyRef } = useHistoryFocus();
+  const { scrollRef, contentRef, historyFrameRef, historyRef, showOffset } = useHistoryFocus();
   const { id, projectId, results } = measurement;
   const openEdit = () => router.navigate(`/measurements/${id}/edit`);
   const openExport = () => router.navigate(`/projects/${projectId}/export?measurementId=${id}`);
@@ -71,6 +73,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
           start={
             <>
               <BandsSection measurement={measurement} />
+              <Timeline measurement={measurement} onSelectOffset={showOffset} />
               {results && (
                 <Section title={t('results.analysis.title')}>
                   <ListGroup>
@@ -84,6 +87,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
             <>
               <CalibrationCard measurement={measurement} />
               <ConditionsSection metadata={measurement.metadata} onEdit={openEdit} />
+              <PositionCard position={measurement.location} />
             </>
           }
         />

@@ -29,7 +29,9 @@ interface TimelineRowProps {
 export function TimelineRow(props: TimelineRowProps) {
   const { type } = props.item;
   if (type === 'photo') return <PhotoRow {...props} />;
-  const badge = <IconBadge icon={MEDIA_ICONS[type]} tone={type === 'note' ? 'neutral' : 'accent'} />;
+  const badge = (
+    <IconBadge icon={MEDIA_ICONS[type]} tone={type === 'note' ? 'neutral' : 'accent'} />
+  );
   return <RowLayout {...props} badge={badge} />;
 }
 

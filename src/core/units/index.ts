@@ -52,3 +52,8 @@ export function formatQuantity(siValue: number, quantity: Quantity, units: UnitS
   const text = formatDecimal(displayValue, DISPLAY_FRACTION_DIGIT_COUNT).replace(/\.?0+$/, '');
   return `${text} ${getUnitSymbol(quantity, units)}`;
 }
+
+/** Returns a position's accuracy as "4 m" or "14 ft", rounded up so that it is never overstated. */
+export function formatAccuracy(accuracyM: number, units: UnitSystem): string {
+  return `${Math.ceil(convertFromSi(accuracyM, 'length', units))} ${getUnitSymbol('length', units)}`;
+}

@@ -23,6 +23,20 @@ export function formatMeasurementBounds(measurement: Measurement, timeBase: Time
   };
 }
 
+/** Turns a typed time into an offset inside the measurement. See parseRangeTime for currentS. */
+export function createOffsetSchema(measurement: Measurement, timeBase: TimeBase, currentS: number) {
+  const bounds = formatMeasurementBounds(measurement, timeBase);
+  return z
+    .string()
+    .transform((text) => parseRangeTime(measurement, text, timeBase, currentS))
+    .pipe(
+      z
+        .number(t('edit.rangeSheet.invalidTime', { example: bounds.to }))
+        .min(0, t('edit.rangeSheet.outside', bounds))
+        .max(measurement.spanS, t('edit.rangeSheet.outside', bounds)),
+    );
+}
+
 export function createRangeSchema({ measurement, range, otherRanges }: RangeFormContext) {
   const { spanS } = measurement;
   const fieldsSchema = z.object({
@@ -34,19 +48,15 @@ export function createRangeSchema({ measurement, range, otherRanges }: RangeForm
 
   return fieldsSchema.transform((values, context): ExcludedRange => {
     const { timeBase, reason } = values;
-    const bounds = formatMeasurementBounds(measurement, timeBase);
 
     function reject(fieldName: 'fromS' | 'toS', message: string): undefined {
       context.addIssue({ code: 'custom', path: [fieldName], message });
     }
 
     function parseField(fieldName: 'fromS' | 'toS'): number | undefined {
-      const offsetS = parseRangeTime(measurement, values[fieldName], timeBase, range[fieldName]);
-      if (offsetS === undefined) {
-        return reject(fieldName, t('edit.rangeSheet.invalidTime', { example: bounds.to }));
-      }
-      const isInside = offsetS >= 0 && offsetS <= spanS;
-      return isInside ? offsetS : reject(fieldName, t('edit.rangeSheet.outside', bounds));
+      const offsetSchema = createOffsetSchema(measurement, timeBase, range[fieldName]);
+      const { data: offsetS, error } = offsetSchema.safeParse(values[fieldName]);
+      return error ? reject(fieldName, error.issues[0].message) : offsetS;
     }
 
     const fromS = parseField('fromS');

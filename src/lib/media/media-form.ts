@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-import {
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  type Measurement,
-  type MediaItem,
-} from '@/core/records';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type Measurement, type MediaItem } from '@/core/records';
 import { t } from '@/i18n';
 import { createOptionalTextSchema } from '@/lib/forms/field-schemas';
 import { createOffsetSchema } from '@/lib/measurements/range-form';
@@ -47,8 +42,7 @@ export function createMediaSchema(measurement: Measurement, item: MediaItem) {
       ? createOffsetSchema(measurement, 'elapsed', item.tOffsetS)
       : z.string().transform(() => item.tOffsetS),
   });
-  return fieldsSchema.transform(
-    ({ text, time: tOffsetS }): MediaEdits =>
-      item.type === 'photo' ? { caption: text, tOffsetS } : { text, tOffsetS },
+  return fieldsSchema.transform(({ text, time: tOffsetS }): MediaEdits =>
+    item.type === 'photo' ? { caption: text, tOffsetS } : { text, tOffsetS },
   );
 }

@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-
 import { INTERVAL_LENGTHS_MIN, type IntervalLengthMin } from '@/core/assessment';
 import { findPostCalibration } from '@/core/calibration/post-calibration';
 import { readHistory } from '@/core/levels';
@@ -8,10 +6,11 @@ import { SampleFileError } from '@/core/sample-file';
 import { throwIfAborted } from '@/lib/abort';
 import { loadSourceAssessment } from '@/lib/assessment/source-assessment';
 import type { Dependencies } from '@/lib/dependencies';
+import { listMediaItems } from '@/lib/media/media-items';
+import { findPhotoUri } from '@/lib/media/photos';
 import { isActionAllowed } from '@/lib/entitlement/limits';
 import type { TaskOptions } from '@/lib/run-in-slices';
 import { computeIntervals, computePeriodLevels, openSampleSource } from '@/lib/samples';
-import { getPhotoPath } from '@/lib/storage/paths';
 
 import type { ReportEntry, ReportIntervals, ReportMediaItem } from './report-data';
 
@@ -79,10 +78,10 @@ async function loadSampledFields(
 /** Resolves undefined for a missing or damaged photo, which the report then names as missing. */
 async function loadPhoto(
   { dataFiles, imageProcessor }: EntryDependencies,
-  { measurementId, fileName }: MediaItem,
+  item: MediaItem,
 ): Promise<string | undefined> {
-  if (!fileName) return undefined;
-  const uri = dataFiles.getUri(getPhotoPath(measurementId, fileName));
+  const uri = findPhotoUri({ dataFiles }, item);
+  if (!uri) return undefined;
   const options = { maxEdgePx: PHOTO_MAX_EDGE_PX, format: 'jpeg' } as const;
   return imageProcessor.resizeToDataUri(uri, options).catch(() => undefined);
 }
@@ -92,8 +91,8 @@ async function loadMediaFields(
   measurement: Measurement,
   { sectionKeys, signal, onProgress }: EntryContext,
 ): Promise<Pick<ReportEntry, 'mediaItems' | 'unreadableMediaCount'>> {
-  const list = await dependencies.records.getMediaItems(measurement.id).list();
-  const items = sortBy(list.records, 'tOffsetS').filter(({ type }) =>
+  const list = await listMediaItems(dependencies, measurement.id);
+  const items = list.records.filter(({ type }) =>
     sectionKeys.includes(type === 'photo' ? 'photos' : 'notes'),
   );
   const mediaItems: ReportMediaItem[] = [];

@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@/core/format/numbers';
 import type { Position, UnitSystem } from '@/core/records';
-import { formatQuantity, type Quantity } from '@/core/units';
+import { formatAccuracy, formatQuantity, type Quantity } from '@/core/units';
 import { t } from '@/i18n';
 
 import { renderFacts, renderSection, renderTypedText } from '../markup/blocks';
@@ -35,7 +35,7 @@ function describePosition(position: Position | undefined, units: UnitSystem): st
   if (!position) return t('report.position.notRecorded');
   const coordinates = formatCoordinates(position);
   if (position.accuracyM === undefined) return t('report.position.coordinates', { coordinates });
-  const accuracy = formatQuantity(position.accuracyM, 'length', units);
+  const accuracy = formatAccuracy(position.accuracyM, units);
   return t('report.position.coordinatesWithAccuracy', { coordinates, accuracy });
 }
 
