@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { t } from '@/i18n';
 import { purchaseOffering, restorePurchases } from '@/lib/entitlement/subscription';
@@ -16,11 +16,6 @@ export function useSubscriptionStatus() {
   const { clock, region } = useDependencies();
   const { data } = useEntitlement();
   return data && getSubscriptionStatus(data, clock.getNow(), region.getTimeZone());
-}
-
-export function useIsOnline(): boolean {
-  const { networkStatus } = useDependencies();
-  return useSyncExternalStore(networkStatus.subscribe, networkStatus.isOnline);
 }
 
 export function useOfferings(isEnabled: boolean) {

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, Screen, SplitView } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import {
-  useIsOnline,
   useOfferings,
   useStoreRequest,
   useSubscriptionStatus,
