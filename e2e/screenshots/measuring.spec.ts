@@ -39,10 +39,17 @@ test('live', async ({ app, page, takeScreenshots }) => {
   await app.pressButton('Pause');
   await app.advance(8);
   await takeScreenshots('live/paused');
-  await app.pressButton('Resume');
+});
 
-  await app.configure({ signal: 'plant' });
-  await app.advance(4);
+test('live spectrum and the banner', async ({ app, page, takeScreenshots }) => {
+  await app.open(SERIES_PATH, {
+    demos: ['depot'],
+    tier: 'premium',
+    input: 'class1Set',
+    signal: 'plant',
+  });
+  await app.pressButton('Start');
+  await app.advance(12);
   await page.getByLabel('Spectrum', { exact: true }).click();
   await takeScreenshots('live/spectrum');
 

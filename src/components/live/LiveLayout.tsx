@@ -46,8 +46,8 @@ export function LiveLayout({ measurement }: { measurement: Measurement }) {
               size={isCompact ? 'hero' : isWide ? 'displayLarge' : 'display'}
             />
             <LevelBar fullScaleDb={measurement.device.fullScaleDb} />
+            <RunningValues weightings={measurement} isCompact={isCompact} />
           </Column>
-          <RunningValues weightings={measurement} isCompact={isCompact} />
           {!hasChartColumn && charts}
         </ScrollView>
         <LiveControls measurement={measurement} isCompact={isCompact} />

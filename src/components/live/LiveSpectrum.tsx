@@ -34,6 +34,6 @@ export function LiveSpectrum() {
 }
 
 const styles = StyleSheet.create({
-  spectrum: { flex: 1, paddingTop: spacing.xs },
-  tones: { position: 'absolute', top: spacing.lg, right: 0, maxWidth: '80%' },
+  spectrum: { flex: 1, paddingTop: spacing.xl },
+  tones: { position: 'absolute', top: spacing.xxs, right: 0, maxWidth: '100%' },
 });
