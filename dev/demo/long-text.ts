@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/core/records';
 
-import { SITE_PHOTOS } from '../drawings/site-photos';
+import { PORTRAIT_PHOTO, SITE_PHOTOS } from '../drawings/site-photos';
 import type { DemoWriter } from './demo-writer';
 import { createLevelProfile } from './level-profiles';
 
@@ -40,6 +40,8 @@ export async function saveLongText(writer: DemoWriter): Promise<void> {
     },
     media: [
       { type: 'photo', tOffsetS: 20, caption: NAME, imageUri: SITE_PHOTOS.chillers },
+      { type: 'photo', tOffsetS: 50, imageUri: PORTRAIT_PHOTO },
+      { type: 'photo', tOffsetS: 80, caption: '東側の境界', imageUri: PORTRAIT_PHOTO },
       { type: 'marker', tOffsetS: 120, text: NAME },
       { type: 'note', tOffsetS: 124, text: NOTE },
     ],

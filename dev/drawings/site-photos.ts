@@ -97,6 +97,13 @@ export const SITE_PHOTOS = {
   ),
 };
 
+/** The middle of the microphone photo, as taken with the phone upright. */
+export const PORTRAIT_PHOTO = createSvgUri(
+  675,
+  900,
+  `<image href="${SITE_PHOTOS.microphone}" x="-262" width="1200" height="900"/>`,
+);
+
 export const COMPANY_LOGO = createSvgUri(
   240,
   240,

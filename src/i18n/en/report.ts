@@ -12,7 +12,6 @@ export const report = {
     measured: 'Measured',
     issued: 'Issued',
     operator: 'Measured by',
-    projectNotes: 'Project notes',
   },
   overview: {
     title: 'Summary, dB re 20 µPa',

@@ -220,6 +220,17 @@ describe('the document', () => {
     expect(fileName).toBe('Depot East - A_B - Sound level report - 2027-01-10.pdf');
   });
 
+  it('leaves out the notes of the project', async () => {
+    const project = buildProject({ notes: 'Gate code 1234' });
+    const measurements = [await saveMeasurement(services)];
+    const { html } = await buildReport(services, {
+      project,
+      measurements,
+      template: FULL_TEMPLATE,
+    });
+    expect(html).not.toContain('Gate code');
+  });
+
   it('embeds the logo of the template', async () => {
     services.dataFiles.appendBytes('templates/template-1/logo.png', createImageBytes());
     const template = buildTemplateOf([], { logoFileName: 'logo.png' });
@@ -242,7 +253,7 @@ describe('the document', () => {
     });
     await saveMeasurement(services, { id: 'residual', name: text });
     const { html } = await buildReport(services, {
-      project: buildProject({ name: text, client: text, siteText: text, notes: text }),
+      project: buildProject({ name: text, client: text, siteText: text }),
       measurements: [measurement],
       template: { ...FULL_TEMPLATE, headerText: text },
     });

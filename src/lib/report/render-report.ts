@@ -7,7 +7,7 @@ import type { SectionKey } from '@/core/records';
 import { t } from '@/i18n';
 
 import { renderTypedText } from './markup/blocks';
-import { type Content, html, type Html } from './markup/html';
+import { type Content, html, type Html, toMarkup } from './markup/html';
 import { renderStyles } from './markup/styles';
 import type { ReportData, ReportEntry } from './report-data';
 import { renderBands } from './sections/bands';
@@ -128,17 +128,19 @@ export function* renderReport(report: ReportData): Steps<string> {
     yield measurements.length / entries.length;
   }
   const title = `${truncate(project.name, { length: MAX_RUNNING_NAME_LENGTH })} · ${t('report.title')}`;
-  return html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=${PREVIEW_WIDTH_PX}" />
-        <meta name="format-detection" content="telephone=no" />
-        <title>${title}</title>
-        ${renderStyles(layout, `${title} · ${issuedDate}`)}
-      </head>
-      <body>
-        ${arrangeSheets(report, measurements).map((sheet) => renderSheet(sheet, report))}
-      </body>
-    </html>`.markup;
+  return toMarkup(
+    html`<!doctype html>
+      <html lang="en">
+        <head>
+          <meta charset="utf-8" />
+          <meta name="viewport" content="width=${PREVIEW_WIDTH_PX}" />
+          <meta name="format-detection" content="telephone=no" />
+          <title>${title}</title>
+          ${renderStyles(layout, `${title} · ${issuedDate}`)}
+        </head>
+        <body>
+          ${arrangeSheets(report, measurements).map((sheet) => renderSheet(sheet, report))}
+        </body>
+      </html>`,
+  );
 }

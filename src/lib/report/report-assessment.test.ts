@@ -58,6 +58,11 @@ describe('intervals', () => {
     expect(await getText(await saveMeasurement(services), 1)).toContain('1 min intervals, dB');
   });
 
+  it('repeat their headings every 20 rows of a long table', async () => {
+    const text = await getText(await saveMeasurement(services, {}, { spanS: 50 * 60 }), 1);
+    expect(text.match(/Date Time/g)).toHaveLength(3);
+  });
+
   it('give no Lden while a period is unmeasured', async () => {
     const text = await getText(await saveMeasurement(services, {}, { spanS: 2 * 3600 }));
     expect(text).toContain('Lnight');

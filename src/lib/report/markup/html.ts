@@ -1,23 +1,40 @@
 import escape from 'lodash/escape';
 
-/** Markup that is safe to insert as it is. */
+/** Trusted markup with content between its strings. It is serialised once, by toMarkup. */
 export class Html {
-  constructor(readonly markup: string) {}
+  constructor(
+    readonly strings: readonly string[],
+    readonly values: readonly Content[] = [],
+  ) {}
 }
 
 /** false and undefined render as nothing, so that `condition && html` works. */
 export type Content = Html | string | number | false | undefined | readonly Content[];
 
-function renderContent(content: Content): string {
-  if (content === false || content === undefined) return '';
-  if (content instanceof Html) return content.markup;
-  if (typeof content === 'object') return content.map(renderContent).join('');
-  return escape(String(content));
+/** Template tag. Every interpolated value that is not Html is escaped. */
+export function html(strings: TemplateStringsArray, ...values: Content[]): Html {
+  return new Html(strings, values);
 }
 
-/** Template tag that escapes every interpolated value that is not already Html. */
-export function html(strings: TemplateStringsArray, ...values: Content[]): Html {
-  return new Html(strings.map((text, index) => text + renderContent(values[index])).join(''));
+function appendContent(chunks: string[], content: Content): void {
+  if (content === false || content === undefined) return;
+  if (content instanceof Html) {
+    content.strings.forEach((markup, index) => {
+      chunks.push(markup);
+      appendContent(chunks, content.values[index]);
+    });
+  } else if (typeof content === 'object') {
+    content.forEach((item) => appendContent(chunks, item));
+  } else {
+    chunks.push(escape(String(content)));
+  }
+}
+
+/** Joins the whole tree at once, so that megabytes of photos are not copied at every level. */
+export function toMarkup(content: Content): string {
+  const chunks: string[] = [];
+  appendContent(chunks, content);
+  return chunks.join('');
 }
 
 /** Returns text as a quoted CSS string that cannot end the string or the style element. */

@@ -13,6 +13,7 @@ const PAGINATION_CSS = `
 .sheet + .sheet { break-before: page; }
 .unbroken, header, footer, thead, tr, dl, h3, .notice, .remark { break-inside: avoid; }
 .breakable > h3::after { content: ''; display: block; height: 96px; margin-bottom: -96px; }
+article:not(:only-of-type) { break-inside: avoid; }
 table, thead, tbody { display: block; }
 tr { display: flex; }
 @supports not (-webkit-touch-callout: none) {
@@ -57,8 +58,9 @@ dl { display: flex; }
 .fact { display: flex; align-items: baseline; padding: 4px 12px 4px 0; }
 .columns-1 { width: 100%; }
 .columns-2 { width: 50%; }
-dt { flex: 0 0 118px; padding-right: 8px; }
+dt { flex: 0 0 124px; padding-right: 8px; }
 dd { flex: 1; min-width: 0; }
+article > .dense { padding-top: 8px; }
 .dense td { padding-top: 2px; padding-bottom: 2px; }
 dl + table { margin-top: 6px; }
 .notice { margin-top: 6px; padding: 5px 10px; border-left: 3px solid; font-size: 11px; }
@@ -75,24 +77,28 @@ dl + table { margin-top: 6px; }
 const PART_CSS = `
 .letterhead { display: flex; align-items: center; padding-bottom: 8px; border-bottom: 1.5px solid; }
 header img { display: block; max-height: 40px; max-width: 150px; margin-right: 12px; }
-header strong { flex: 1; max-height: 4.35em; overflow: hidden; }
+header strong { flex: 1; }
 header .muted { max-width: 50%; padding-left: 16px; text-align: right; }
 .title { padding: 18px 0 10px; }
 .kicker { margin-bottom: 4px; font-size: 10.5px; font-weight: 600; letter-spacing: 0.08em;
   text-transform: uppercase; color: ${colors.textMuted}; }
 .site { margin-top: 4px; font-size: 13px; color: ${colors.textMuted}; }
-.cover .title { padding: 56px 0 28px; }
+.cover .title { padding: 72px 0 32px; }
 .cover .title::before { content: ''; display: block; width: 52px; height: 6px; margin-bottom: 20px;
   background: ${colors.accentSolid}; }
 .cover h1 { font-size: 38px; }
 .cover .site { font-size: 15px; }
 .cover ~ section { padding-top: 22px; }
-article { padding-top: 16px; }
+body { counter-reset: measurement; }
+article { padding-top: 16px; counter-increment: measurement; counter-reset: section; }
+article h3 { counter-increment: section; }
+article h3::before { content: counter(measurement) '.' counter(section); margin-right: 8px;
+  color: ${colors.accent}; }
 article + article { padding-top: 28px; }
 .heading { display: flex; align-items: center; justify-content: space-between; }
 h2 .number { margin-right: 6px; color: ${colors.accent}; }
 .period { margin: 2px 0 8px; font-size: 11px; color: ${colors.textMuted}; }
-section.summary, section.position { padding-top: 4px; }
+section.summary, section.position { padding-top: 6px; }
 .levels { display: flex; padding: 9px 14px 7px; border-radius: 8px; background: ${colors.fill}; }
 .levels > div { flex: 1; white-space: nowrap; }
 .levels .symbol { display: block; font-weight: 600; color: ${colors.textMuted}; }
@@ -138,5 +144,5 @@ function getPageCss({ widthPt, heightPt, marginsPt }: PageLayout, footerText: st
 
 export function renderStyles(layout: PageLayout, footerText: string): Html {
   const css = TEXT_CSS + BLOCK_CSS + PART_CSS + PAGINATION_CSS + getPageCss(layout, footerText);
-  return new Html(`<style>${css}</style>`);
+  return new Html(['<style>', css, '</style>']);
 }

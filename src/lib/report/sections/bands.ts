@@ -21,7 +21,7 @@ import { colors } from '../markup/paper-colors';
 import { renderWithSymbols } from '../markup/symbols';
 import type { ReportEntry } from '../report-data';
 
-const SIZE = { width: CHART_WIDTH, height: 150, fontSize: CHART_FONT_SIZE };
+const SIZE = { width: CHART_WIDTH, height: 140, fontSize: CHART_FONT_SIZE };
 const BANDS_PER_TABLE = 16;
 const RESIDUAL_STROKE = html`stroke="${colors.text}" stroke-width="1.4"`;
 

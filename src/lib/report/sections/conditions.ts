@@ -4,15 +4,15 @@ import { formatAccuracy, formatQuantity, type Quantity } from '@/core/units';
 import { t } from '@/i18n';
 
 import { renderFacts, renderSection, renderTypedText } from '../markup/blocks';
-import { html, type Html } from '../markup/html';
+import { type Content, html, type Html } from '../markup/html';
 import type { ReportData, ReportEntry } from '../report-data';
 
-export function renderConditions({ measurement }: ReportEntry, { units }: ReportData): Html {
-  const { metadata, device, freqWeighting, timeWeighting } = measurement;
+export function renderConditions(entry: ReportEntry, report: ReportData): Html {
+  const { metadata, device, freqWeighting, timeWeighting } = entry.measurement;
   const notRecorded = html`<span class="muted">${t('report.notRecorded')}</span>`;
   const renderText = (text?: string) => (text ? renderTypedText(text) : notRecorded);
   const renderQuantity = (siValue: number | undefined, quantity: Quantity) =>
-    siValue === undefined ? notRecorded : formatQuantity(siValue, quantity, units);
+    siValue === undefined ? notRecorded : formatQuantity(siValue, quantity, report.units);
   const values = [
     ['operator', renderText(metadata.operator)],
     ['weather', renderText(metadata.weather)],
@@ -28,6 +28,7 @@ export function renderConditions({ measurement }: ReportEntry, { units }: Report
   return renderSection(t('report.conditions.title'), [
     renderFacts(facts),
     metadata.freeText && renderFacts([remarks], 1),
+    isPositionAfterConditions(report) && renderPositionRow(entry, report),
   ]);
 }
 
@@ -39,8 +40,17 @@ function describePosition(position: Position | undefined, units: UnitSystem): st
   return t('report.position.coordinatesWithAccuracy', { coordinates, accuracy });
 }
 
-export function renderPosition({ measurement }: ReportEntry, { units }: ReportData): Html {
+function renderPositionRow({ measurement }: ReportEntry, { units }: ReportData): Html {
   const value = describePosition(measurement.location, units);
-  const row = renderFacts([{ label: t('report.position.title'), value }], 1);
-  return html`<section class="position">${row}</section>`;
+  return renderFacts([{ label: t('report.position.title'), value }], 1);
+}
+
+/** The position is then the last row of the conditions, which keeps it off a page of its own. */
+function isPositionAfterConditions({ sectionKeys }: ReportData): boolean {
+  return sectionKeys.some((key, index) => key === 'metadata' && sectionKeys[index + 1] === 'map');
+}
+
+export function renderPosition(entry: ReportEntry, report: ReportData): Content {
+  if (isPositionAfterConditions(report)) return undefined;
+  return html`<section class="position">${renderPositionRow(entry, report)}</section>`;
 }

@@ -1,13 +1,19 @@
+import chunk from 'lodash/chunk';
+
 import { type Interval, isLimitExceeded, PERIOD_NAMES, type PeriodLevels } from '@/core/assessment';
 import { formatDuration } from '@/core/format/durations';
 import { formatCoverage, formatLevel } from '@/core/format/numbers';
 import { formatTime } from '@/core/format/times';
 import { t } from '@/i18n';
 
-import { type Column, isLongTable, renderSection, renderTable } from '../markup/blocks';
+import { type Column, renderSection, renderTable } from '../markup/blocks';
 import { type Content, html } from '../markup/html';
 import { renderSymbol } from '../markup/symbols';
 import type { ReportEntry, ReportIntervals } from '../report-data';
+
+// A longer table is printed in parts, two to a page, because WebKit does not repeat its headings.
+const MAX_SINGLE_TABLE_ROW_COUNT = 26;
+const ROWS_PER_PART = 20;
 
 function createNumericColumn(heading: Content): Column {
   return { heading, widthPercent: 12, isNumeric: true };
@@ -41,8 +47,11 @@ function renderIntervalTable({ rows, lengthMin }: ReportIntervals, entry: Report
   ];
   const title = t('report.intervals.title', { length: formatDuration(lengthMin * 60) });
   const cells = rows.map((interval) => getIntervalCells(interval, entry));
-  const table = html`<div class="dense">${renderTable(columns, cells)}</div>`;
-  return renderSection(title, table, isLongTable(rows.length));
+  const parts = cells.length > MAX_SINGLE_TABLE_ROW_COUNT ? chunk(cells, ROWS_PER_PART) : [cells];
+  const [firstTable, ...otherTables] = parts.map(
+    (part) => html`<div class="dense unbroken">${renderTable(columns, part)}</div>`,
+  );
+  return [renderSection(title, firstTable), otherTables];
 }
 
 function renderPeriodTable(periods: PeriodLevels): Content {

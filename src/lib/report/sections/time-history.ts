@@ -25,9 +25,11 @@ import {
 import { type Content, html, type Html } from '../markup/html';
 import { colors } from '../markup/paper-colors';
 import { renderSymbol, renderWithSymbols } from '../markup/symbols';
-import type { ReportEntry } from '../report-data';
+import type { ReportData, ReportEntry } from '../report-data';
 
-const SIZE = { width: CHART_WIDTH, height: 190, fontSize: CHART_FONT_SIZE };
+const HEIGHT = 180;
+// Lets two measurements share a page of a report without a cover.
+const COMPACT_HEIGHT = 140;
 const OVERLOAD_BAR_HEIGHT = 4;
 const ENVELOPE_COLOR = '#B5DEE8';
 
@@ -118,7 +120,7 @@ function renderKeys(geometry: TimeHistoryGeometry, { measurement, limitDb }: Rep
   ];
 }
 
-export function renderTimeHistory(entry: ReportEntry): Html {
+export function renderTimeHistory(entry: ReportEntry, { sectionKeys }: ReportData): Html {
   const { measurement, history, mediaItems, limitDb } = entry;
   const title = t('report.chart.title');
   if (!history) {
@@ -127,8 +129,10 @@ export function renderTimeHistory(entry: ReportEntry): Html {
   if (history.buckets.length === 0) {
     return renderSection(title, renderNotice('neutral', t('report.chart.noSamples')));
   }
+  const height = sectionKeys.includes('cover') ? HEIGHT : COMPACT_HEIGHT;
+  const size = { width: CHART_WIDTH, height, fontSize: CHART_FONT_SIZE };
   const geometry = computeTimeHistoryGeometry({
-    ...SIZE,
+    ...size,
     siteClock: measurement,
     window: { fromS: 0, toS: measurement.spanS },
     history,
@@ -138,7 +142,7 @@ export function renderTimeHistory(entry: ReportEntry): Html {
     limitDb,
   });
   const frame = {
-    size: SIZE,
+    size,
     label: t('report.chart.label', { name: measurement.name }),
     plot: geometry.plot,
     ticks: geometry.levelAxis.ticks,

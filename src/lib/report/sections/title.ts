@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 
 import { t } from '@/i18n';
 
-import { type Fact, renderFacts, renderSection, renderTypedText } from '../markup/blocks';
+import { type Fact, renderFacts, renderTypedText } from '../markup/blocks';
 import { html, type Html } from '../markup/html';
 import type { ReportData } from '../report-data';
 import { formatSurveyDates } from '../report-times';
@@ -33,8 +33,7 @@ export function renderTitle(report: ReportData): Html {
     ${renderFacts(getProjectFacts(report))}`;
 }
 
+/** Leaves out the project's notes, which are the technician's own and may be private. */
 export function renderCover(report: ReportData): Html {
-  const { notes } = report.project;
-  return html`<div class="cover">${renderTitle(report)}</div>
-    ${notes && renderSection(t('report.cover.projectNotes'), renderTypedText(notes), true)}`;
+  return html`<div class="cover">${renderTitle(report)}</div>`;
 }
