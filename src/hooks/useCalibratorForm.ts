@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import type { CalibratorTone } from '@/core/calibration/reading';
-import { formatPlainDecimal } from '@/core/format/numbers';
 import type { Settings } from '@/core/records';
-import { calibratorFormSchema, DEFAULT_FREQUENCY_HZ } from '@/lib/calibration/calibration-forms';
-
-/** Keeps a certificate's second decimal, as in 93.85. */
-function formatNominalLevel(nominalDb: number): string {
-  return Number.isInteger(nominalDb) ? formatPlainDecimal(nominalDb, 1) : String(nominalDb);
-}
+import {
+  calibratorFormSchema,
+  DEFAULT_FREQUENCY_HZ,
+  formatNominalLevel,
+} from '@/lib/calibration/calibration-forms';
 
 /** Starts from tone when a check repeats an earlier calibration, otherwise from settings. */
 export function useCalibratorForm(settings: Settings, tone?: CalibratorTone) {

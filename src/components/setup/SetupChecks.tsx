@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { MicrophoneChecks } from '@/components/devices/MicrophoneChecks';
-import { Button, ListGroup, ListRow, Section, SwitchRow } from '@/components/ui';
+import { BackgroundAudioRow } from '@/components/settings/BackgroundAudioRow';
+import { Button, ListGroup, ListRow, Section } from '@/components/ui';
 import { formatBytes } from '@/core/format/bytes';
 import type { MicrophoneConnection } from '@/hooks/useConnectedMicrophone';
 import { type Permission, usePermission } from '@/hooks/usePermission';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/useSettings';
 import type { StorageCheck } from '@/lib/recording/storage-check';
 
 const PASSED = { icon: Check, tone: 'success' } as const;
@@ -25,7 +25,6 @@ export function SetupChecks({ connection, storage }: SetupChecksProps) {
   const location = usePermission('locationSource');
   const camera = usePermission('camera');
   const { data: settings } = useSettings();
-  const { mutate: updateSettings } = useUpdateSettings();
   const isMissing = ({ status }: Permission) => status !== undefined && status !== 'granted';
 
   return (
@@ -48,17 +47,7 @@ export function SetupChecks({ connection, storage }: SetupChecksProps) {
             subtitle={t('setup.checks.storage.ok')}
           />
         )}
-        {settings && (
-          <SwitchRow
-            icon={Smartphone}
-            title={t('setup.checks.background')}
-            subtitle={t(
-              `setup.checks.${settings.isBackgroundAudioEnabled ? 'backgroundOn' : 'backgroundOff'}`,
-            )}
-            isOn={settings.isBackgroundAudioEnabled}
-            onChange={(isBackgroundAudioEnabled) => updateSettings({ isBackgroundAudioEnabled })}
-          />
-        )}
+        {settings && <BackgroundAudioRow isEnabled={settings.isBackgroundAudioEnabled} />}
       </ListGroup>
     </Section>
   );

@@ -1,17 +1,16 @@
 export const settings = {
   defaults: {
     title: 'New measurements',
-    footnote: 'You can change the weightings for each measurement before you start.',
+    footnote: 'You can still change these before each measurement or calibration.',
   },
   units: {
     title: 'Units',
     metric: 'Metric',
     imperial: 'Imperial',
-    footnote: 'Wind speed, temperature and distances are shown in {{units}}.',
+    hint: 'Wind in {{speed}}, temperature in {{temperature}}, distances in {{length}}',
   },
   calibrator: {
     title: 'Reference calibrator',
-    levelLabel: 'Reference level',
     levelHint: 'Filled in for each calibration',
   },
   data: {

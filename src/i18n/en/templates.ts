@@ -8,8 +8,6 @@ export const templates = {
     message: 'Start from a built-in template, add your logo and choose the sections.',
     action: 'Create a template',
   },
-  sectionCount_one: '{{count}} section',
-  sectionCount_other: '{{count}} sections',
   actionsFor: 'Actions for {{name}}',
   duplicate: 'Duplicate',
   copySuffix: ' copy',
@@ -62,7 +60,6 @@ export const templates = {
   },
   preview: {
     open: 'Preview',
-    close: 'Close preview',
     source: 'Shown with your latest measurement, {{name}}',
     emptyTitle: 'Nothing to preview yet',
     emptyMessage: 'The preview uses your latest measurement. Take one, then look again.',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatPlainDecimal } from '@/core/format/numbers';
 import { MAX_NAME_LENGTH } from '@/core/records';
 import {
   createDecimalSchema,
@@ -13,6 +14,11 @@ export const CALIBRATOR_LEVEL_RANGE: DecimalRange = { min: 70, max: 140, unit: '
 
 // Below 100 Hz a 125 ms block holds too few cycles to resolve ±0.1 dB.
 const FREQUENCY_RANGE: DecimalRange = { min: 100, max: 10000, unit: 'Hz', isInteger: true };
+
+/** Keeps a certificate's second decimal, as in 93.85. */
+export function formatNominalLevel(nominalDb: number): string {
+  return Number.isInteger(nominalDb) ? formatPlainDecimal(nominalDb, 1) : String(nominalDb);
+}
 
 export const calibratorFormSchema = z.object({
   nominalDb: createDecimalSchema(CALIBRATOR_LEVEL_RANGE),

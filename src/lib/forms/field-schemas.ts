@@ -12,7 +12,7 @@ export interface DecimalRange {
   isInteger?: boolean;
 }
 
-function createTextSchema(maxLength: number) {
+export function createTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength, t('common.validation.tooLong', { maxLength }));
 }
 

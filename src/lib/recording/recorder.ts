@@ -108,6 +108,11 @@ export class Recorder {
     this.store.setState({ isEndUnseen: false });
   }
 
+  /** Drops the measurement that ended last, once its record has been deleted. */
+  clearEndedMeasurement(): void {
+    if (this.phase === 'ended') this.store.setState({ phase: 'idle' }, true);
+  }
+
   private get phase() {
     return this.store.getState().phase;
   }

@@ -8,16 +8,15 @@ import { isActionAllowed } from '@/lib/entitlement/limits';
 import { UserFacingError } from '@/lib/errors';
 import { buildExportFileName, type ExportSelection } from '@/lib/export/export-selection';
 import { getPartOptions, runInSlices, type TaskOptions } from '@/lib/run-in-slices';
-import { getTemplateDirectory } from '@/lib/storage/paths';
+import { getLogoPath } from '@/lib/storage/paths';
 import { getEnabledSectionKeys } from '@/lib/templates/built-in-templates';
+import { LOGO_RESIZE_OPTIONS } from '@/lib/templates/logo';
 import type { PageLayout } from '@/services';
 
 import { type EntryDependencies, loadReportEntry } from './load-report-entry';
 import { getPageLayout } from './page-layout';
 import { renderReport } from './render-report';
 import type { ReportEntry } from './report-data';
-
-const LOGO_MAX_EDGE_PX = 600;
 
 type ReportDependencies = EntryDependencies & Pick<Dependencies, 'region'>;
 
@@ -39,13 +38,9 @@ async function loadLogo(
   { id, logoFileName }: ReportTemplate,
 ): Promise<string | undefined> {
   if (!logoFileName) return undefined;
-  const uri = dataFiles.getUri(`${getTemplateDirectory(id)}/${logoFileName}`);
+  const uri = dataFiles.getUri(getLogoPath(id, logoFileName));
   try {
-    // PNG keeps a transparent background.
-    return await imageProcessor.resizeToDataUri(uri, {
-      maxEdgePx: LOGO_MAX_EDGE_PX,
-      format: 'png',
-    });
+    return await imageProcessor.resizeToDataUri(uri, LOGO_RESIZE_OPTIONS);
   } catch (error) {
     throw new UserFacingError(t('exporting.errors.logoUnreadable'), { cause: error });
   }

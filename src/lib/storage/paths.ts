@@ -13,3 +13,7 @@ export function getPhotoPath(measurementId: string, fileName: string): string {
 export function getTemplateDirectory(templateId: string): string {
   return `templates/${templateId}`;
 }
+
+export function getLogoPath(templateId: string, fileName: string): string {
+  return `${getTemplateDirectory(templateId)}/${fileName}`;
+}

@@ -31,6 +31,12 @@ function createBuiltInTemplate(id: string, name: string, keys: SectionKey[]): Re
   return { id, name, builtIn: true, sections, headerText: '' };
 }
 
+export const FULL_TEMPLATE = createBuiltInTemplate(
+  FULL_TEMPLATE_ID,
+  t('report.templates.fullReport'),
+  ALL_SECTION_KEYS,
+);
+
 /** Defined in code and never stored, so they cannot be changed. */
 export const BUILT_IN_TEMPLATES: readonly ReportTemplate[] = [
   createBuiltInTemplate(FREE_TEMPLATE_ID, t('report.templates.shortSummary'), [
@@ -39,7 +45,7 @@ export const BUILT_IN_TEMPLATES: readonly ReportTemplate[] = [
     'map',
     'calibration',
   ]),
-  createBuiltInTemplate(FULL_TEMPLATE_ID, t('report.templates.fullReport'), ALL_SECTION_KEYS),
+  FULL_TEMPLATE,
 ];
 
 /** Returns the built-in templates, then the user's in order of name. */
@@ -47,6 +53,15 @@ export async function listTemplates(records: RecordStore): Promise<RecordList<Re
   const list = await records.templates.list();
   const customTemplates = sortBy(list.records, ({ name }) => name.toLowerCase());
   return { ...list, records: [...BUILT_IN_TEMPLATES, ...customTemplates] };
+}
+
+export async function findTemplate(
+  records: RecordStore,
+  templateId: string,
+): Promise<ReportTemplate | undefined> {
+  return (
+    BUILT_IN_TEMPLATES.find(({ id }) => id === templateId) ?? records.templates.find(templateId)
+  );
 }
 
 /** Returns the keys of the enabled sections in print order. */

@@ -1,0 +1,57 @@
+import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, ListRow } from '@/components/ui';
+import { useRecorderState } from '@/hooks/useRecorder';
+import { useDeleteAllData } from '@/hooks/useStoredData';
+import { isRecorderBusy } from '@/lib/recording/recorder-state';
+import { showToast } from '@/lib/toast';
+
+export function DeleteAllRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useDeleteAllData();
+  const isMeasuring = useRecorderState(isRecorderBusy);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function restartAtProjects() {
+    // A reset remounts the tabs, which drops what their screens hold, such as a search.
+    navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
+    showToast({ message: t('settings.deleteAll.done') });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Trash}
+        tone="danger"
+        title={t('settings.deleteAll.action')}
+        titleColor={isMeasuring ? 'textMuted' : 'danger'}
+        subtitle={isMeasuring ? t('settings.deleteAll.inProgress') : undefined}
+        hasChevron={false}
+        isDisabled={isMeasuring}
+        isDimmed={false}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        icon={Trash}
+        title={t('settings.deleteAll.title')}
+        message={t('settings.deleteAll.message')}
+        confirmLabel={t('settings.deleteAll.confirm')}
+        isDestructive
+        isBusy={deletion.isPending}
+        onConfirm={() =>
+          deletion.mutate(undefined, {
+            onSuccess: restartAtProjects,
+            onSettled: () => setIsConfirming(false),
+          })
+        }
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
