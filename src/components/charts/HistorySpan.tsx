@@ -28,7 +28,12 @@ export function HistorySpan({ span, plot }: HistorySpanProps) {
   const frame = { x: span.x, y: plot.top, width: span.width };
   return (
     <G>
-      <Rect {...frame} height={plot.bottom - plot.top} fill={color} fillOpacity={0.18} />
+      <Rect
+        {...frame}
+        height={plot.bottom - plot.top}
+        fill={color}
+        fillOpacity={tone === 'neutral' ? 0.32 : 0.18}
+      />
       {pattern === 'hatch' && (
         <Path d={getHatchPath(span, plot)} stroke={color} strokeOpacity={0.55} strokeWidth={1.2} />
       )}

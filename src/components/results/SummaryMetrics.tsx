@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LevelMetric, Metric, MetricGrid } from '@/components/levels';
 import { Column } from '@/components/ui';
 import { formatElapsed } from '@/core/format/durations';
 import { getSelectedLevels, getSummaryLevels } from '@/core/format/level-symbols';
 import type { Measurement } from '@/core/records';
+import { spacing } from '@/theme';
 
 const MIN_FOUR_COLUMN_WINDOW_WIDTH = 360;
 // From one hour the duration has the form h:mm:ss.
@@ -38,10 +39,10 @@ export function SummaryMetrics({ measurement }: { measurement: Measurement }) {
     return (
       <Column gap="md">
         <MetricGrid columnCount={3}>{levels}</MetricGrid>
-        <MetricGrid columnCount={3}>
-          {duration}
-          {overloads}
-        </MetricGrid>
+        <View style={styles.lastRow}>
+          <View style={styles.overloads}>{overloads}</View>
+          <Column isFlexible>{duration}</Column>
+        </View>
       </Column>
     );
   }
@@ -55,3 +56,9 @@ export function SummaryMetrics({ measurement }: { measurement: Measurement }) {
     </MetricGrid>
   );
 }
+
+const styles = StyleSheet.create({
+  lastRow: { flexDirection: 'row' },
+  // One grid column, which leaves two for "24:00:00".
+  overloads: { minWidth: '33.3%', paddingRight: spacing.md },
+});
