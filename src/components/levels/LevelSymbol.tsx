@@ -8,6 +8,8 @@ import { type ColorName, type TextVariant, typography } from '@/theme';
 const SUBSCRIPT_SCALE = 0.75;
 const MIN_SUBSCRIPT_FONT_SIZE = 10;
 const SUBSCRIPT_DROP_EM = 0.22;
+// Fits inside the line of the L, so that the symbol is as tall as plain text.
+const SUBSCRIPT_LINE_HEIGHT_EM = 1.3;
 
 interface LevelSymbolProps {
   subscript: LevelSubscript;
@@ -22,8 +24,10 @@ export function LevelSymbol({
   color = 'textMuted',
 }: LevelSymbolProps) {
   const { fontSize } = typography[variant];
+  const subscriptFontSize = Math.max(fontSize * SUBSCRIPT_SCALE, MIN_SUBSCRIPT_FONT_SIZE);
   const subscriptStyle = {
-    fontSize: Math.max(fontSize * SUBSCRIPT_SCALE, MIN_SUBSCRIPT_FONT_SIZE),
+    fontSize: subscriptFontSize,
+    lineHeight: Math.round(subscriptFontSize * SUBSCRIPT_LINE_HEIGHT_EM),
     top: fontSize * SUBSCRIPT_DROP_EM,
   };
   return (
