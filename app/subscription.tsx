@@ -7,6 +7,7 @@ import { OfferScreen } from '@/components/subscription/OfferScreen';
 import { goBack, NavBar, QueryScreen } from '@/components/ui';
 import { useEntitlement, usePremiumGate } from '@/hooks/usePremiumGate';
 import { useClaimedPendingAction } from '@/hooks/useSubscription';
+import { showToast } from '@/lib/toast';
 
 export default function SubscriptionRoute() {
   const { t } = useTranslation();
@@ -18,9 +19,10 @@ export default function SubscriptionRoute() {
   // Follows the tier, since a purchase, a restore and a background renewal can each grant it.
   useEffect(() => {
     if (!pendingAction || !isPremium || !isFocused) return;
+    showToast({ message: t('subscription.activated') });
     goBack();
     pendingAction.run();
-  }, [pendingAction, isPremium, isFocused]);
+  }, [pendingAction, isPremium, isFocused, t]);
 
   return (
     <QueryScreen query={useEntitlement()} header={header}>

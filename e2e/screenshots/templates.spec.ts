@@ -48,6 +48,17 @@ test('new template', async ({ app, page, takeScreenshots }) => {
   await takeScreenshots('templates/preview-empty');
 });
 
+test('drag', async ({ app, page, takeScreenshots }) => {
+  await app.open('/templates/demo-template', { demos: ['depot'], tier: 'premium' });
+  const handle = page.getByRole('button', { name: /^Move Cover/ });
+  await handle.hover();
+  const box = await handle.boundingBox();
+  if (!box) throw new Error('handle is not visible');
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width / 2, box.y + 2.3 * box.height, { steps: 10 });
+  await takeScreenshots('templates/drag');
+});
+
 for (const [recordReads, name] of [
   ['pending', 'loading'],
   ['failing', 'error'],

@@ -12,10 +12,10 @@ const MAX_FULL_HEIGHT_PX = 4000;
 
 // Draws the status bar's clock and the home indicator, so that content under them stands out.
 const SYSTEM_BARS_STYLE = `
-  body::before, body::after { position: fixed; z-index: 99999; mix-blend-mode: difference }
-  body::before { content: '22:20'; top: 0; left: 32px; color: white;
+  body:has(#root)::before, body:has(#root)::after { position: fixed; z-index: 99999; mix-blend-mode: difference }
+  body:has(#root)::before { content: '22:20'; top: 0; left: 32px; color: white;
     font: 500 14px / env(safe-area-inset-top) Roboto, sans-serif }
-  body::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; background: white;
+  body:has(#root)::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; background: white;
     height: min(5px, env(safe-area-inset-bottom)); border-radius: 3px }`;
 
 const ALL_VARIANTS = (['light', 'dark'] as const).flatMap((colorScheme) =>

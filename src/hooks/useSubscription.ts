@@ -1,10 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { t } from '@/i18n';
 import { purchaseOffering, restorePurchases } from '@/lib/entitlement/subscription';
 import { getSubscriptionStatus } from '@/lib/entitlement/subscription-status';
-import { showToast } from '@/lib/toast';
 import { useDependencies } from '@/providers/DependenciesProvider';
 
 import { useEntitlement, usePendingActionStore } from './usePremiumGate';
@@ -37,9 +35,6 @@ export function useStoreRequest() {
       request.type === 'purchase'
         ? purchaseOffering(dependencies, request.offeringId)
         : restorePurchases(dependencies),
-    onSuccess(outcome) {
-      if (outcome === 'premium') showToast({ message: t('subscription.activated') });
-    },
   });
 }
 

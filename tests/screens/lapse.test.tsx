@@ -6,7 +6,12 @@ import { LAPSE_CHECK_INTERVAL_MS } from '@/lib/entitlement/watch-lapse';
 import type { TestServices } from '../../dev/stand-ins';
 import { buildProject } from '../support/record-builders';
 import { advanceTimers, press, renderApp, settleApp } from '../support/render-app';
-import { buildTemplateOf, getReportText, saveMeasurement, setUpProject } from '../support/report-fixtures';
+import {
+  buildTemplateOf,
+  getReportText,
+  saveMeasurement,
+  setUpProject,
+} from '../support/report-fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -36,7 +36,7 @@ describe('Settings', () => {
   it('accepts a calibrator level with a decimal comma', async () => {
     await openSettings();
     await press(/^Reference calibrator/);
-    await fillField(/^Nominal level/, '113,85');
+    await fillField(/^Calibrator level/, '113,85');
     await press('Save');
     expect(screen.getByText('113.85 dB')).toBeOnTheScreen();
   });
@@ -44,7 +44,7 @@ describe('Settings', () => {
   it('refuses a calibrator level out of range', async () => {
     await openSettings();
     await press(/^Reference calibrator/);
-    await fillField(/^Nominal level/, '940');
+    await fillField(/^Calibrator level/, '940');
     await press('Save');
     expect(screen.getByText('Enter 70 to 140 dB')).toBeOnTheScreen();
   });

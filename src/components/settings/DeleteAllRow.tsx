@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { StackActions } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +18,9 @@ export function DeleteAllRow() {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function restartAtProjects() {
-    // A reset remounts the tabs, which drops what their screens hold, such as a search.
-    navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
+    navigation.dispatch(StackActions.popToTop());
+    // Remounts the tabs, which drops what their screens hold, such as a search.
+    navigation.dispatch(StackActions.replace('(tabs)'));
     showToast({ message: t('settings.deleteAll.done') });
   }
 

@@ -1,7 +1,7 @@
 export const settings = {
   defaults: {
     title: 'New measurements',
-    footnote: 'You can still change these before each measurement or calibration.',
+    footnote: 'You can change these for each measurement.',
   },
   units: {
     title: 'Units',
@@ -11,7 +11,7 @@ export const settings = {
   },
   calibrator: {
     title: 'Reference calibrator',
-    levelHint: 'Filled in for each calibration',
+    levelHint: 'Each calibration starts from this level.',
   },
   data: {
     title: 'Your data',

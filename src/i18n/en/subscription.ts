@@ -2,7 +2,7 @@ export const subscription = {
   title: 'Subscription',
   productName: 'Levelbook Premium',
   tiers: { free: 'Free', premium: 'Premium' },
-  pitch: 'Surveys of up to 24 hours, full analysis and reports under your own name.',
+  pitch: 'No time limit, full analysis and reports under your own name.',
   headlines: {
     general: 'The whole job, from calibration to report',
     active: 'You have Premium',
@@ -27,7 +27,7 @@ export const subscription = {
   },
   lapse: {
     ended: 'Everything you have measured stays readable.',
-    unconfirmed: 'Go online and choose Restore purchases. Your measurements stay readable.',
+    unconfirmed: 'It resumes once the store can be reached. Your measurements stay readable.',
   },
   manage: 'Change or cancel your plan in your app store account.',
   features: {
@@ -53,7 +53,7 @@ export const subscription = {
   },
   offerings: {
     title: 'Plans',
-    footnote: 'Renews automatically until you cancel it in your app store account.',
+    footnote: 'Renews until you cancel it in your app store account.',
     monthly: { name: 'Monthly', unit: 'a month' },
     yearly: { name: 'Yearly', unit: 'a year' },
     loading: 'Loading plans',

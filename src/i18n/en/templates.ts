@@ -60,7 +60,7 @@ export const templates = {
   },
   preview: {
     open: 'Preview',
-    source: 'Shown with your latest measurement, {{name}}',
+    source: 'Latest measurement: {{name}}',
     emptyTitle: 'Nothing to preview yet',
     emptyMessage: 'The preview uses your latest measurement. Take one, then look again.',
   },

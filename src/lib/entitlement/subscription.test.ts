@@ -39,3 +39,13 @@ it('ends premium when the store reports a lapse', async () => {
   await refreshEntitlement(services);
   expect(await readCurrentTier(services)).toBe('free');
 });
+
+it('keeps a purchase that completes while a refresh is pending', async () => {
+  const services = createTestServices();
+  services.billing.getEntitlement = async () => {
+    await purchaseOffering(services, 'monthly');
+    return { premium: false };
+  };
+  await refreshEntitlement(services);
+  expect(await readCurrentTier(services)).toBe('premium');
+});

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 import type { Dependencies } from '@/lib/dependencies';
 import type { StoreEntitlement } from '@/services';
 
@@ -39,7 +41,13 @@ export function restorePurchases(store: Store): Promise<StoreOutcome> {
   return requestEntitlement(store, () => store.billing.restore());
 }
 
-/** Renews the cached entitlement. Needs no action by the user. */
-export function refreshEntitlement(store: Store): Promise<StoreOutcome> {
-  return requestEntitlement(store, () => store.billing.getEntitlement());
+/** Renews the cached entitlement without an action by the user. */
+export async function refreshEntitlement(store: Store): Promise<StoreOutcome> {
+  const cachedAtStart = await store.records.entitlement.get();
+  return requestEntitlement(store, async () => {
+    const answer = await store.billing.getEntitlement();
+    const cached = await store.records.entitlement.get();
+    // Closing Android's payment sheet starts a refresh, whose answer can predate the purchase.
+    return cached.premium && !isEqual(cached, cachedAtStart) ? cached : answer;
+  });
 }
