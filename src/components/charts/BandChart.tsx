@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { type BandChartInput, computeBandGeometry } from '@/core/charts/band-geometry';
 import type { ChartSize } from '@/core/charts/plot-area';
 import { formatLevel } from '@/core/format/numbers';
+import type { BandLevel } from '@/core/records';
 import { useChartSize } from '@/hooks/useChartSize';
 import { useColors } from '@/providers/ThemeProvider';
 
@@ -18,22 +20,22 @@ interface BandChartProps extends Omit<BandChartInput, keyof ChartSize> {
   height?: number;
 }
 
+function describeBand({ centerHz, leq }: BandLevel) {
+  return { frequency: centerHz, level: formatLevel(leq) };
+}
+
 export function BandChart({ height, ...spectrum }: BandChartProps) {
   const { t } = useTranslation();
   const { size, onLayout } = useChartSize();
-  const { bands, tonesHz = [] } = spectrum;
+  const { bands, comparisonBands, tonesHz = [] } = spectrum;
 
   const highestBand = maxBy(bands, 'leq');
-  const levelSummary = highestBand
-    ? t('charts.bands.summary', {
-        frequency: highestBand.centerHz,
-        level: formatLevel(highestBand.leq),
-      })
-    : t('charts.bands.empty');
-  const summary =
-    tonesHz.length > 0
-      ? `${levelSummary} ${t('charts.bands.tones', { frequencies: tonesHz.join(', ') })}`
-      : levelSummary;
+  const highestComparisonBand = maxBy(comparisonBands, 'leq');
+  const summary = compact([
+    highestBand ? t('charts.bands.summary', describeBand(highestBand)) : t('charts.bands.empty'),
+    tonesHz.length > 0 && t('charts.bands.tones', { frequencies: tonesHz.join(', ') }),
+    highestComparisonBand && t('charts.bands.residual', describeBand(highestComparisonBand)),
+  ]).join(' ');
 
   return (
     <View

@@ -63,7 +63,7 @@ function LineSwatch({ kind }: { kind: LevelLineKind }) {
   );
 }
 
-function LegendText({ text }: { text: string }) {
+export function LegendText({ text }: { text: string }) {
   return (
     <Text variant="caption" color="textMuted">
       {text}

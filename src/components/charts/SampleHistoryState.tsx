@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Card, Notice, Skeleton } from '@/components/ui';
 import type { Measurement } from '@/core/records';
-import { SampleFileError } from '@/core/sample-file';
 import { type SampleHistory, useSampleHistory } from '@/hooks/useSampleHistory';
 
 import { HISTORY_HEIGHT } from './HistoryChart';
+import { SampleErrorNotice } from './SampleErrorNotice';
 
 interface SampleHistoryStateProps {
   measurement: Measurement;
@@ -20,14 +20,8 @@ export function SampleHistoryState({ measurement, children }: SampleHistoryState
   const { data, error, refetch } = useSampleHistory(measurement);
 
   if (error) {
-    const isSampleFileError = error instanceof SampleFileError;
-    return (
-      <Notice
-        title={t('charts.history.unavailable')}
-        message={t(isSampleFileError ? `charts.sampleFile.${error.reason}` : 'common.errors.load')}
-        action={isSampleFileError ? undefined : { label: t('common.retry'), onPress: refetch }}
-      />
-    );
+    const title = t('charts.history.unavailable');
+    return <SampleErrorNotice title={title} error={error} onRetry={refetch} />;
   }
   if (!data) {
     return (

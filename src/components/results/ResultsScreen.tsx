@@ -4,28 +4,19 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AnalysisSection } from '@/components/assessment/AnalysisSection';
 import { CalibrationCard } from '@/components/calibration/CalibrationCard';
 import { DriftNotice } from '@/components/calibration/DriftNotice';
 import { InterruptionNotice } from '@/components/live/InterruptionNotice';
 import { PositionCard } from '@/components/timeline/PositionCard';
 import { Timeline } from '@/components/timeline/Timeline';
-import {
-  Button,
-  EqualRow,
-  ListGroup,
-  NavBar,
-  Notice,
-  Screen,
-  Section,
-  SplitView,
-} from '@/components/ui';
+import { Button, EqualRow, NavBar, Notice, Screen, SplitView } from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import { spacing } from '@/theme';
 
 import { BandsSection } from './BandsSection';
 import { ConditionsSection } from './ConditionsSection';
 import { HistorySection } from './HistorySection';
-import { MoreValuesRow } from './MoreValuesRow';
 import { ResultsMenu } from './ResultsMenu';
 import { SummaryCard } from './SummaryCard';
 import { useHistoryFocus } from './useHistoryFocus';
@@ -74,13 +65,7 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
             <>
               <BandsSection measurement={measurement} />
               <Timeline measurement={measurement} onSelectOffset={showOffset} />
-              {results && (
-                <Section title={t('results.analysis.title')}>
-                  <ListGroup>
-                    <MoreValuesRow measurement={measurement} />
-                  </ListGroup>
-                </Section>
-              )}
+              <AnalysisSection measurement={measurement} />
             </>
           }
           end={

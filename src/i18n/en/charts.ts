@@ -2,6 +2,7 @@ export const charts = {
   bands: {
     summary: 'Third-octave band chart. Highest band {{frequency}} hertz, {{level}} decibels.',
     tones: 'Prominent tones at {{frequencies}} hertz.',
+    residual: 'Highest band of the residual sound {{frequency}} hertz, {{level}} decibels.',
     empty: 'Third-octave band chart. No data.',
   },
   history: {

@@ -1,20 +1,21 @@
-import { assessSource } from '@/core/assessment';
+import { assessSource, type SourceAssessment } from '@/core/assessment';
 import type { Measurement } from '@/core/records';
 import type { RecordStore } from '@/lib/storage/record-store';
 
+export interface AssessedSource {
+  status: 'assessed';
+  residual: Measurement;
+  totalDb: number;
+  residualDb: number;
+  characterCorrectionDb: number | undefined;
+  working: SourceAssessment;
+  isIndicative: boolean;
+  /** True when either level is a lower bound. */
+  isOverloaded: boolean;
+}
+
 export type SourceAssessmentResult =
-  | { status: 'residualMissing' }
-  | { status: 'noData'; residual: Measurement }
-  | {
-      status: 'assessed';
-      residual: Measurement;
-      totalDb: number;
-      residualDb: number;
-      working: ReturnType<typeof assessSource>;
-      isIndicative: boolean;
-      /** True when either level is a lower bound. */
-      isOverloaded: boolean;
-    };
+  { status: 'residualMissing' } | { status: 'noData'; residual: Measurement } | AssessedSource;
 
 /** Assesses measurement against its residual as stored now; undefined when none is chosen. */
 export async function loadSourceAssessment(
@@ -37,6 +38,7 @@ export async function loadSourceAssessment(
     residual,
     totalDb,
     residualDb,
+    characterCorrectionDb,
     working: assessSource({ totalDb, residualDb, residualL90Db, characterCorrectionDb }),
     isIndicative: pair.some(({ deviceClass }) => deviceClass === 'indicative'),
     isOverloaded: pair.some(({ results }) => results?.isLowerBound),

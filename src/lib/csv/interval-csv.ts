@@ -1,6 +1,7 @@
 import { type Interval, isLimitExceeded } from '@/core/assessment';
 import type { Measurement } from '@/core/records';
 import { t } from '@/i18n';
+import { INTERVAL_COLUMNS } from '@/lib/assessment/interval-table';
 
 import { createTimestampFormatter, type CsvFormat } from './csv-format';
 
@@ -10,7 +11,7 @@ export function getIntervalHeadings(): string[] {
     t('exporting.columns.deviceClass'),
     t('exporting.columns.start'),
     t('exporting.columns.end'),
-    ...['LAeq', 'LAFmax', 'L10', 'L90'].map((label) => `${label} (dB)`),
+    ...INTERVAL_COLUMNS.map(({ subscript }) => `L${subscript} (dB)`),
     t('exporting.columns.evaluated'),
     t('exporting.columns.coverage'),
     t('exporting.columns.flags'),
@@ -25,17 +26,16 @@ export function formatIntervalRows(
   const formatTimestamp = createTimestampFormatter(timeZone);
   const nameCell = format.formatText(name);
   const rows = intervals.map((interval) => {
-    const { laeq, lmax, l10, l90 } = interval;
     const flags = [
       interval.isLowerBound && 'overload',
-      isLimitExceeded(laeq, limitDb) && 'over-limit',
+      isLimitExceeded(interval.laeq, limitDb) && 'over-limit',
     ];
     return format.joinCells([
       nameCell,
       String(deviceClass),
       formatTimestamp(interval.startMs),
       formatTimestamp(interval.endMs),
-      ...[laeq, lmax, l10, l90].map((levelDb) => format.formatNumber(levelDb, 1)),
+      ...INTERVAL_COLUMNS.map(({ field }) => format.formatNumber(interval[field], 1)),
       format.formatNumber(interval.evaluatedS, 3),
       format.formatNumber(interval.coverage * 100, 1),
       flags.filter(Boolean).join(' '),

@@ -11,8 +11,9 @@ export type GatedAction =
   | { type: 'useTemplate'; templateId: string }
   /** Bands and tones stay readable for a measurement that started on the premium tier. */
   | { type: 'viewBands'; tierAtStart: Tier }
-  /** Intervals, limit and source assessment follow the same rule as bands. */
+  /** Intervals and further values follow the same rule as bands. */
   | { type: 'viewAssessment'; tierAtStart: Tier }
+  /** Sets a limit or a source assessment. A stored one stays readable on every tier. */
   | { type: 'editAssessment' }
   | { type: 'editExclusions' }
   | { type: 'editTemplates' }

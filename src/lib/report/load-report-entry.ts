@@ -1,9 +1,11 @@
-import { INTERVAL_LENGTHS_MIN, type IntervalLengthMin } from '@/core/assessment';
+import type { IntervalLengthMin } from '@/core/assessment';
 import { findPostCalibration } from '@/core/calibration/post-calibration';
 import { readHistory } from '@/core/levels';
 import type { Calibration, Measurement, MediaItem, SectionKey, Tier } from '@/core/records';
 import { SampleFileError } from '@/core/sample-file';
 import { throwIfAborted } from '@/lib/abort';
+import { chooseIntervalLength, hasSeveralIntervals } from '@/lib/assessment/interval-table';
+import { hasPeriodLevels } from '@/lib/assessment/period-table';
 import { loadSourceAssessment } from '@/lib/assessment/source-assessment';
 import type { Dependencies } from '@/lib/dependencies';
 import { listMediaItems } from '@/lib/media/media-items';
@@ -17,10 +19,7 @@ import type { ReportEntry, ReportIntervals, ReportMediaItem } from './report-dat
 const HISTORY_BUCKET_COUNT = 480;
 const PHOTO_MAX_EDGE_PX = 1000;
 // Unless the user chooses a length, a measurement gets a table of 2 to 24 whole intervals, or none.
-const MAX_AUTOMATIC_INTERVAL_COUNT = 24;
 const MIN_AUTOMATIC_LENGTH_MIN = 5;
-const MIN_AUTOMATIC_SPAN_S = 2 * MIN_AUTOMATIC_LENGTH_MIN * 60;
-const MIN_PERIOD_SPAN_S = 3600;
 
 export type EntryDependencies = Pick<
   Dependencies,
@@ -35,23 +34,17 @@ export interface EntryContext extends TaskOptions {
   intervalLengthMin?: IntervalLengthMin;
 }
 
-/** Returns the shortest length from minLengthMin that keeps the table within one page. */
-export function chooseIntervalLength(spanS: number, minLengthMin = 1): IntervalLengthMin {
-  const isSuitable = (lengthMin: number) =>
-    lengthMin >= minLengthMin && spanS / 60 / lengthMin <= MAX_AUTOMATIC_INTERVAL_COUNT;
-  return INTERVAL_LENGTHS_MIN.find(isSuitable) ?? 60;
-}
-
 async function loadIntervals(
   dependencies: EntryDependencies,
   measurement: Measurement,
   { intervalLengthMin, signal }: EntryContext,
 ): Promise<ReportIntervals | undefined> {
   const { spanS } = measurement;
-  if (intervalLengthMin === undefined && spanS < MIN_AUTOMATIC_SPAN_S) return undefined;
+  const isShort = !hasSeveralIntervals(spanS, MIN_AUTOMATIC_LENGTH_MIN);
+  if (intervalLengthMin === undefined && isShort) return undefined;
   const lengthMin = intervalLengthMin ?? chooseIntervalLength(spanS, MIN_AUTOMATIC_LENGTH_MIN);
   const rows = await computeIntervals(dependencies, measurement, lengthMin, { signal });
-  if (spanS < MIN_PERIOD_SPAN_S) return { lengthMin, rows };
+  if (!hasPeriodLevels(spanS)) return { lengthMin, rows };
   const periods = await computePeriodLevels(dependencies, measurement, { signal });
   return { lengthMin, rows, periods };
 }
@@ -112,17 +105,15 @@ export async function loadReportEntry(
 ): Promise<Omit<ReportEntry, 'number'>> {
   const { tier, calibrations, sectionKeys } = context;
   const { tierAtStart } = measurement;
-  const hasAssessment = isActionAllowed(tier, { type: 'viewAssessment', tierAtStart });
-  const hasIntervals = hasAssessment && sectionKeys.includes('intervals');
-  const sourceAssessment = hasAssessment
-    ? await loadSourceAssessment(dependencies.records, measurement)
-    : undefined;
+  const hasIntervals =
+    sectionKeys.includes('intervals') &&
+    isActionAllowed(tier, { type: 'viewAssessment', tierAtStart });
+  const sourceAssessment = await loadSourceAssessment(dependencies.records, measurement);
   const residual = sourceAssessment?.status === 'assessed' ? sourceAssessment.residual : undefined;
   return {
     measurement,
     postCalibration: findPostCalibration(measurement, calibrations),
     hasBands: isActionAllowed(tier, { type: 'viewBands', tierAtStart }),
-    limitDb: hasAssessment ? measurement.limitDb : undefined,
     sourceAssessment,
     residualPostCalibration: residual && findPostCalibration(residual, calibrations),
     ...(await loadSampledFields(dependencies, measurement, context, hasIntervals)),

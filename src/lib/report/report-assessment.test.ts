@@ -11,7 +11,7 @@ import {
 } from '../../../tests/support/report-fixtures';
 import { buildReport } from './build-report';
 
-const [, FULL_TEMPLATE] = BUILT_IN_TEMPLATES;
+const [SHORT_TEMPLATE, FULL_TEMPLATE] = BUILT_IN_TEMPLATES;
 
 let services: TestServices;
 
@@ -91,6 +91,14 @@ describe('the source assessment', () => {
   it('prints an upper bound for 52 dB over 50 dB', async () => {
     await saveResidual();
     expect(await getText(await saveTotal(52))).toContain('so an upper bound ≤52.0');
+  });
+
+  it('stays in the report after a lapse', async () => {
+    services = await setUpProject('free');
+    await saveResidual();
+    const request = { project: buildProject(), measurements: [await saveTotal(58)] };
+    const { html } = await buildReport(services, { ...request, template: SHORT_TEMPLATE });
+    expect(getReportText(html)).toContain('Rating level 57.3 + 4.0 61.3');
   });
 
   it('says so when the residual was deleted', async () => {

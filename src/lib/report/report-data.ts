@@ -32,7 +32,6 @@ export interface ReportEntry {
   history?: History;
   intervals?: ReportIntervals;
   hasBands: boolean;
-  limitDb?: number;
   sourceAssessment?: SourceAssessmentResult;
   residualPostCalibration?: PostCalibration;
 }

@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk';
 
-import { type Interval, isLimitExceeded, PERIOD_NAMES, type PeriodLevels } from '@/core/assessment';
+import type { Interval, PeriodLevels } from '@/core/assessment';
 import { formatDuration } from '@/core/format/durations';
-import { formatCoverage, formatLevel } from '@/core/format/numbers';
-import { formatTime } from '@/core/format/times';
 import { t } from '@/i18n';
+import { formatIntervalRow, INTERVAL_COLUMNS } from '@/lib/assessment/interval-table';
+import { formatPeriodRows } from '@/lib/assessment/period-table';
 
 import { type Column, renderSection, renderTable } from '../markup/blocks';
 import { type Content, html } from '../markup/html';
@@ -19,31 +19,26 @@ function createNumericColumn(heading: Content): Column {
   return { heading, widthPercent: 12, isNumeric: true };
 }
 
-function getIntervalCells(interval: Interval, { measurement, limitDb }: ReportEntry): Content[] {
-  const { startMs, endMs, laeq, lmax, l10, l90, isLowerBound } = interval;
-  const { timeZone } = measurement;
-  const formatMinute = (instantMs: number) => formatTime(instantMs, timeZone, 'minute');
-  const isExceeded = isLimitExceeded(laeq, limitDb);
-  // The offset tells the two hours apart when the clocks go back.
-  const offset = formatTime(startMs, timeZone, 'utcOffset');
-  const isOffsetChanged = offset !== formatTime(measurement.startedAt, timeZone, 'utcOffset');
+function getIntervalCells(interval: Interval, { measurement }: ReportEntry): Content[] {
+  const { date, time, levels, coverage, isExceeded } = formatIntervalRow(interval, measurement);
+  const [laeq, ...otherLevels] = levels;
   return [
-    formatTime(startMs, timeZone, 'dayMonth'),
-    `${formatMinute(startMs)}–${formatMinute(endMs)}${isOffsetChanged ? ` (${offset})` : ''}`,
-    isExceeded && html`<strong class="exceeded">${t('report.intervals.exceeded')}</strong>`,
-    html`<strong class="${isExceeded && 'exceeded'}">${formatLevel(laeq, isLowerBound)}</strong>`,
-    ...[lmax, l10, l90].map((levelDb) => formatLevel(levelDb, isLowerBound)),
-    formatCoverage(interval.coverage),
+    date,
+    time,
+    isExceeded && html`<strong class="exceeded">${t('assessment.intervals.exceeded')}</strong>`,
+    html`<strong class="${isExceeded && 'exceeded'}">${laeq}</strong>`,
+    ...otherLevels,
+    coverage,
   ];
 }
 
 function renderIntervalTable({ rows, lengthMin }: ReportIntervals, entry: ReportEntry) {
   const columns = [
     { heading: t('report.intervals.date'), widthPercent: 9 },
-    { heading: t('report.intervals.time') },
+    { heading: t('assessment.intervals.time') },
     { heading: '', widthPercent: 12 },
-    ...['Aeq', 'AFmax', '10', '90'].map(renderSymbol).map(createNumericColumn),
-    createNumericColumn(t('report.intervals.coverage')),
+    ...INTERVAL_COLUMNS.map(({ subscript }) => createNumericColumn(renderSymbol(subscript))),
+    createNumericColumn(t('assessment.intervals.coverage')),
   ];
   const title = t('report.intervals.title', { length: formatDuration(lengthMin * 60) });
   const cells = rows.map((interval) => getIntervalCells(interval, entry));
@@ -60,25 +55,16 @@ function renderPeriodTable(periods: PeriodLevels): Content {
     { heading: t('report.intervals.period') },
     createNumericColumn(t('report.intervals.level')),
     { heading: t('report.intervals.evaluated'), widthPercent: 24, isNumeric: true },
-    createNumericColumn(t('report.intervals.coverage')),
+    createNumericColumn(t('assessment.intervals.coverage')),
   ];
-  const measuredPeriods = PERIOD_NAMES.filter((period) => periods[period].evaluatedS > 0);
-  const rows: Content[][] = measuredPeriods.map((period) => {
-    const { laeq, isLowerBound, evaluatedS, coverage } = periods[period];
-    return [
-      renderSymbol(period),
-      t(`report.intervals.periods.${period}`),
-      html`<strong>${formatLevel(laeq, isLowerBound)}</strong>`,
-      formatDuration(evaluatedS),
-      formatCoverage(coverage),
-    ];
-  });
-  if (periods.lden !== undefined) {
-    const isLowerBound = PERIOD_NAMES.some((period) => periods[period].isLowerBound);
-    const level = html`<strong>${formatLevel(periods.lden, isLowerBound)}</strong>`;
-    rows.push([renderSymbol('den'), t('report.intervals.periods.den'), level, '', '']);
-  }
-  return renderSection(t('report.intervals.periodsTitle'), renderTable(columns, rows));
+  const rows = formatPeriodRows(periods).map(({ subscript, name, level, evaluated, coverage }) => [
+    renderSymbol(subscript),
+    name,
+    html`<strong>${level}</strong>`,
+    evaluated,
+    coverage,
+  ]);
+  return renderSection(`${t('assessment.periods.title')}, dB`, renderTable(columns, rows));
 }
 
 export function renderIntervals(entry: ReportEntry): Content {

@@ -12,7 +12,7 @@ function describeMargin(excessDb: number, isLowerBound: boolean): string {
   return t(`report.limit.${getLimitOutcome(excessDb, isLowerBound)}`, { margin });
 }
 
-export function renderLimit({ measurement: { results }, limitDb }: ReportEntry): Content {
+export function renderLimit({ measurement: { results, limitDb } }: ReportEntry): Content {
   if (limitDb === undefined || results?.laeq === undefined) return undefined;
   const { laeq, isLowerBound } = results;
   const excessDb = getLimitExcessDb(laeq, limitDb);

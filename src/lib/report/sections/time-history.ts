@@ -104,7 +104,8 @@ function renderPlot(geometry: TimeHistoryGeometry, { mediaItems }: ReportEntry):
   ];
 }
 
-function renderKeys(geometry: TimeHistoryGeometry, { measurement, limitDb }: ReportEntry): Content {
+function renderKeys(geometry: TimeHistoryGeometry, { measurement }: ReportEntry): Content {
+  const { limitDb } = measurement;
   const spanKinds = uniq(geometry.spans.map(({ kind }) => kind));
   return [
     renderLineKey(TRACE_STROKE, renderSymbol(getTraceSubscript(measurement))),
@@ -121,7 +122,7 @@ function renderKeys(geometry: TimeHistoryGeometry, { measurement, limitDb }: Rep
 }
 
 export function renderTimeHistory(entry: ReportEntry, { sectionKeys }: ReportData): Html {
-  const { measurement, history, mediaItems, limitDb } = entry;
+  const { measurement, history, mediaItems } = entry;
   const title = t('report.chart.title');
   if (!history) {
     return renderSection(title, renderNotice('warning', t('report.chart.samplesUnreadable')));
@@ -139,7 +140,7 @@ export function renderTimeHistory(entry: ReportEntry, { sectionKeys }: ReportDat
     excludedRanges: measurement.excludedRanges,
     markers: mediaItems,
     leqDb: measurement.results?.selected.leq,
-    limitDb,
+    limitDb: measurement.limitDb,
   });
   const frame = {
     size,

@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+
+const DEPOT = { demos: ['depot' as const], tier: 'premium' as const };
+
+function chooseOption(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+test('intervals', async ({ app, page, takeScreenshots }) => {
+  await app.open('/measurements/demo-gatehouse/intervals', DEPOT);
+  await takeScreenshots('assessment/intervals');
+  await app.navigate('/measurements/demo-overload/intervals');
+  await takeScreenshots('assessment/intervals-overload');
+  await page.evaluate(() =>
+    window.levelbook.services.dataFiles.remove('measurements/demo-chillers-off/samples.bin'),
+  );
+  await app.navigate('/measurements/demo-chillers-off/intervals');
+  await takeScreenshots('assessment/intervals-missing-samples');
+});
+
+test('24 h intervals', async ({ app, page, takeScreenshots }) => {
+  await app.open('/measurements/demo-24h/intervals', { demos: ['survey'], tier: 'premium' });
+  await page.getByText('Evening +5 dB').waitFor();
+  await takeScreenshots('assessment/intervals-24h');
+  await chooseOption(page, '1 min');
+  await page.getByText(/of 1,44\d over/).waitFor();
+  await page.mouse.wheel(0, 30_000);
+  await page.getByText('Evening +5 dB').waitFor();
+  await takeScreenshots('assessment/intervals-24h-scrolled');
+});
+
+test('source assessment', async ({ app, page, takeScreenshots }) => {
+  await app.open('/measurements/demo-chillers-on', DEPOT);
+  await page.getByRole('button', { name: /^More values/ }).scrollIntoViewIfNeeded();
+  await takeScreenshots('assessment/results-rows');
+  await app.pressButton(/^Source assessment/);
+  await takeScreenshots('assessment/source');
+  await app.pressButton(/^Character correction/);
+  await page.getByLabel('Correction', { exact: true }).fill('25');
+  await app.pressButton('Save');
+  await takeScreenshots('assessment/correction-error');
+});
+
+test('choosing the residual', async ({ app, page, takeScreenshots }) => {
+  await app.open('/measurements/demo-interrupted/assessment', DEPOT);
+  await takeScreenshots('assessment/choose-residual');
+  await page.getByRole('radio').first().click();
+  await page.getByText('This assessment is indicative.').waitFor();
+  await takeScreenshots('assessment/source-indicative');
+  await app.pressButton(/^Residual:/);
+  await takeScreenshots('assessment/change-residual');
+});
+
+test('assessment on the free tier', async ({ app, page, takeScreenshots }) => {
+  await app.open('/measurements/demo-interrupted/intervals', { demos: ['depot'], tier: 'free' });
+  await takeScreenshots('assessment/intervals-locked');
+  await page.evaluate(() =>
+    window.levelbook.services.records.measurements.remove('demo-chillers-off'),
+  );
+  await app.navigate('/measurements/demo-chillers-on/assessment');
+  await takeScreenshots('assessment/residual-deleted-locked');
+});

@@ -1,0 +1,148 @@
+import compact from 'lodash/compact';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LevelSymbol } from '@/components/levels';
+import { Icon, Row, Text } from '@/components/ui';
+import type { Interval } from '@/core/assessment';
+import type { Measurement } from '@/core/records';
+import { getSpokenLevel } from '@/i18n/spoken-levels';
+import { formatIntervalRow, INTERVAL_COLUMNS } from '@/lib/assessment/interval-table';
+import { createThemedStyles } from '@/providers/ThemeProvider';
+import { radii, spacing } from '@/theme';
+
+const FITTED_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, align: 'right' } as const;
+
+/** Hidden from screen readers, since each row speaks its own column names. */
+export function HeadingRow({ isStacked }: { isStacked: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.headingBackdrop}>
+      <View style={[styles.row, styles.heading, styles.line]}>
+        {!isStacked && (
+          <Text variant="captionStrong" color="textMuted" style={styles.timeColumn}>
+            {t('assessment.intervals.time')}
+          </Text>
+        )}
+        {INTERVAL_COLUMNS.map(({ subscript }) => (
+          <View key={subscript} style={[styles.levelColumn, styles.symbol]}>
+            <LevelSymbol subscript={subscript} />
+          </View>
+        ))}
+        <Text
+          variant="captionStrong"
+          color="textMuted"
+          style={styles.coverageColumn}
+          {...FITTED_TEXT}
+        >
+          {t('assessment.intervals.coverage')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface IntervalTableRowProps {
+  interval: Interval;
+  measurement: Measurement;
+  isStacked: boolean;
+  isLast: boolean;
+}
+
+export const IntervalTableRow = memo(function IntervalTableRow({
+  interval,
+  measurement,
+  isStacked,
+  isLast,
+}: IntervalTableRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { date, time, levels, coverage, isExceeded } = formatIntervalRow(interval, measurement);
+  const spokenText = compact([
+    `${date}, ${time}`,
+    isExceeded && t('assessment.intervals.exceeded'),
+    ...INTERVAL_COLUMNS.map(({ subscript, field }) =>
+      getSpokenLevel(subscript, interval[field], interval.isLowerBound),
+    ),
+    t('assessment.intervals.spokenCoverage', { coverage }),
+  ]).join('. ');
+  const caption = (
+    <Row isWrapping style={styles.caption}>
+      {isStacked && <Text variant="captionStrong">{time}</Text>}
+      <Text variant="caption" color="textMuted">
+        {date}
+      </Text>
+      {isExceeded && (
+        <Row gap="xs">
+          <Icon icon={TriangleAlert} size={12} color="danger" />
+          <Text variant="captionStrong" color="danger">
+            {t('assessment.intervals.exceeded')}
+          </Text>
+        </Row>
+      )}
+    </Row>
+  );
+
+  return (
+    <View
+      accessible
+      aria-label={spokenText}
+      style={[styles.row, isExceeded && styles.exceededRow, isLast && styles.lastRow]}
+    >
+      {isStacked && caption}
+      <View style={styles.line}>
+        {!isStacked && (
+          <Text variant="captionStrong" style={styles.timeColumn}>
+            {time}
+          </Text>
+        )}
+        {INTERVAL_COLUMNS.map(({ field }, index) => (
+          <Text
+            key={field}
+            variant={field === 'laeq' ? 'bodyStrong' : 'body'}
+            color={field === 'laeq' && isExceeded ? 'danger' : 'text'}
+            style={styles.levelColumn}
+            {...FITTED_TEXT}
+          >
+            {levels[index]}
+          </Text>
+        ))}
+        <Text color="textMuted" style={styles.coverageColumn} {...FITTED_TEXT}>
+          {coverage}
+        </Text>
+      </View>
+      {!isStacked && caption}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  caption: { rowGap: 0 },
+  exceededRow: { backgroundColor: colors.dangerTint },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // Covers the rows that scroll behind the heading's rounded corners.
+  headingBackdrop: { backgroundColor: colors.background },
+  heading: {
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.fill,
+  },
+  timeColumn: { flexGrow: 1.85, flexBasis: 0 },
+  levelColumn: { flexGrow: 1, flexBasis: 0 },
+  symbol: { alignItems: 'flex-end' },
+  coverageColumn: { flexGrow: 1.45, flexBasis: 0 },
+}));

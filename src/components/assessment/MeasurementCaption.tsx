@@ -1,0 +1,23 @@
+import { DeviceClassBadge } from '@/components/levels';
+import { Column, Row, Text } from '@/components/ui';
+import { formatTimeSpan } from '@/core/format/times';
+import type { Measurement } from '@/core/records';
+
+/** Names the measurement that a screen's figures belong to. */
+export function MeasurementCaption({ measurement }: { measurement: Measurement }) {
+  return (
+    <Column gap="xxs">
+      <Row align="flex-start" justify="space-between">
+        <Column isFlexible>
+          <Text role="heading" variant="rowTitle">
+            {measurement.name}
+          </Text>
+        </Column>
+        <DeviceClassBadge deviceClass={measurement.deviceClass} />
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {formatTimeSpan(measurement, measurement.spanS)}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,1 @@
+export const EDIT_ACTION = { type: 'editAssessment' } as const;
