@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/ui';
+import { getSelectedLevels } from '@/core/format/level-symbols';
 import type { Measurement } from '@/core/records';
 import { useIsWide } from '@/hooks/useIsWide';
 import { spacing } from '@/theme';
@@ -13,6 +14,8 @@ import { RunningValues } from './RunningValues';
 import { StatusPills } from './StatusPills';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const CHART_TABS_WINDOW_HEIGHT = 810;
+const METRIC_ROW_HEIGHT = 60;
 // In a narrower window three pills would wrap and push the graph out of view.
 const MIN_CLASS_BADGE_WIDTH = 360;
 
@@ -23,12 +26,11 @@ export function LiveLayout({ measurement }: { measurement: Measurement }) {
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const hasChartColumn = isWide && width > height;
   const gap = isCompact ? 'sm' : isWide ? 'lg' : 'md';
-  const charts = (
-    <LiveCharts
-      measurement={measurement}
-      layout={isCompact ? 'compact' : isWide ? 'stacked' : 'tabs'}
-    />
-  );
+  const hasSelectedLevels = getSelectedLevels(measurement, undefined).length > 0;
+  const hasRoomForTabs =
+    height - (hasSelectedLevels ? METRIC_ROW_HEIGHT : 0) >= CHART_TABS_WINDOW_HEIGHT;
+  const chartLayout = isWide && !isCompact ? 'stacked' : hasRoomForTabs ? 'tabs' : 'compact';
+  const charts = <LiveCharts measurement={measurement} layout={chartLayout} />;
 
   return (
     <Row isFlexible align="stretch" gap="xl" style={styles.layout}>
