@@ -10,7 +10,7 @@ import {
   type TestServices,
 } from '../../dev/stand-ins';
 import { attemptCalibration, calibrate, connectMicrophone } from '../support/calibration';
-import { playAudio, takeReading } from '../support/calibration-screen';
+import { playSignal, takeReading } from '../support/calibration-screen';
 import { buildProject } from '../support/record-builders';
 import { fillField, press, renderApp, settleApp } from '../support/render-app';
 
@@ -31,7 +31,7 @@ async function openSetup(services: TestServices) {
 async function measureTone(services: TestServices, levelDb = 60) {
   await openSetup(services);
   await press('Start');
-  await playAudio(services, createTone(levelDb), 2.5);
+  await playSignal(services, createTone(levelDb), 2.5);
   await press('Stop');
   await press('Stop and save');
 }

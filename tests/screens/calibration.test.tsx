@@ -9,7 +9,7 @@ import {
   type TestServices,
 } from '../../dev/stand-ins';
 import { connectMicrophone, getFirstUnit } from '../support/calibration';
-import { playAudio, takeReading } from '../support/calibration-screen';
+import { playSignal, takeReading } from '../support/calibration-screen';
 import { fillField, press, renderApp, settleApp } from '../support/render-app';
 
 async function openCalibration(input: SimulatedInput = SIMULATED_INPUTS.usbClass2) {
@@ -52,7 +52,7 @@ describe('Calibration with a calibrator', () => {
   it('shows the live level and the progress during the reading', async () => {
     const { services } = await openCalibration();
     await press('Start');
-    await playAudio(services, createTone(93.5), 3);
+    await playSignal(services, createTone(93.5), 3);
     const ring = screen.getByRole('progressbar', { name: 'Reading, 93.5 decibels' });
     expect(ring).toHaveAccessibilityValue({ now: 50 });
   });

@@ -1,20 +1,18 @@
-import { act } from '@testing-library/react-native';
-
 import type { Signal, TestServices } from '../../dev/stand-ins';
 import { READING_AUDIO_S } from './calibration';
-import { press, settleApp } from './render-app';
+import { playAudio } from './live-measurement';
+import { press } from './render-app';
 
-export async function playAudio(
-  { audioInput }: TestServices,
+export async function playSignal(
+  services: TestServices,
   signal: Signal,
   durationS = READING_AUDIO_S,
 ) {
-  audioInput.signal = signal;
-  act(() => audioInput.advance(durationS));
-  await settleApp();
+  services.audioInput.signal = signal;
+  await playAudio(services, durationS);
 }
 
 export async function takeReading(services: TestServices, signal: Signal, buttonName = 'Start') {
   await press(buttonName);
-  await playAudio(services, signal);
+  await playSignal(services, signal);
 }
