@@ -2,7 +2,7 @@ import { WaveFile } from 'wavefile';
 
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
-import { readPdfText } from './support/pdf-text';
+import { readPdfPages } from './support/pdf';
 
 const PRE_ROLL_S = 0.5;
 const SAMPLE_RATE = 48000;
@@ -47,7 +47,8 @@ test('measures a tone and shares its level in a Short summary PDF', async ({ app
   await expectLaeq(app, '72.4');
 
   await app.pressButton('Export');
-  const pdfText = await readPdfText(await app.shareFile('Share PDF'));
+  const download = await app.shareFile('Share PDF');
+  const pdfText = readPdfPages(await download.path()).join(' ');
 
   expect(pdfText).toContain('Depot East');
   expect(pdfText).toContain('72.4');

@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
-import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { BLOCK_DURATION_S, BLOCKS_PER_SECOND } from '@/core/dsp/meter-block';
@@ -30,6 +29,7 @@ export interface HistoryOptions {
 export interface HistoryInput {
   measurement: Measurement;
   source: SampleSource;
+  /** In timeline order. */
   markers: MediaItem[];
 }
 
@@ -67,7 +67,7 @@ export function getHistoryHeadings({ levelLabels }: HistoryTable): string[] {
 /** Returns the cell of marks by row index. A mark at the very end belongs to the last row. */
 function getMarkCells({ source, markers }: HistoryInput, { stepS, format }: HistoryTable) {
   const lastRowIndex = Math.ceil(source.spanS / stepS) - 1;
-  const markersByRow = groupBy(sortBy(markers, 'tOffsetS'), ({ tOffsetS }) =>
+  const markersByRow = groupBy(markers, ({ tOffsetS }) =>
     Math.min(Math.floor(tOffsetS / stepS), lastRowIndex),
   );
   return mapValues(markersByRow, (rowMarkers) =>

@@ -9,6 +9,7 @@ import type { Dependencies } from '@/lib/dependencies';
 import { UserFacingError } from '@/lib/errors';
 import { buildExportFileName, type ExportSelection } from '@/lib/export/export-selection';
 import { type ShareDependencies, shareExport } from '@/lib/export/share-export';
+import { listMediaItems } from '@/lib/media/media-items';
 import { getPartOptions, runInSlices, type TaskOptions } from '@/lib/run-in-slices';
 import { computeIntervals, openSampleSource } from '@/lib/samples';
 
@@ -75,7 +76,7 @@ function createWriter(
     headings: getHistoryHeadings(table),
     async writeRows(measurement, appendText, task) {
       const source = await openSampleSource(dependencies, measurement, { signal: task.signal });
-      const mediaItems = await dependencies.records.getMediaItems(measurement.id).list();
+      const mediaItems = await listMediaItems(dependencies, measurement.id);
       const markers = mediaItems.records.filter(({ type }) => type === 'marker');
       const steps = writeHistoryRows({ measurement, source, markers }, table, appendText);
       await runInSlices(dependencies.clock, steps, task);
