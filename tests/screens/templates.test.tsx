@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Tier } from '@/core/records';
 import { getEnabledSectionKeys } from '@/lib/templates/built-in-templates';
@@ -47,9 +48,7 @@ describe('Templates', () => {
     await duplicateFullReport();
     await press('Photos', 'switch');
     await press('Save');
-    await press(/^Projects/);
-    await press(/^Depot East/);
-    await press('Export project');
+    act(() => router.navigate('/projects/project-1/export'));
 
     const original = await sharePdf(services, /^Full technical report,/);
     const custom = await sharePdf(services, /^Full technical report copy/);
