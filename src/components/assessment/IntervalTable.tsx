@@ -5,13 +5,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { Interval } from '@/core/assessment';
+import { formatOffset } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 import { spacing } from '@/theme';
 
 import { HeadingRow, IntervalTableRow } from './IntervalTableRows';
 
-// Below this window width, in units of unscaled text, the time goes above the levels.
-const MIN_SINGLE_LINE_WIDTH = 360;
+// On a narrower window, or with larger text, the time goes above the levels.
+const MIN_SINGLE_LINE_WIDTH = 375;
+const MAX_SINGLE_LINE_FONT_SCALE = 1.15;
 const HEADING = 'heading';
 const STICKY_INDICES = [0];
 
@@ -38,7 +40,8 @@ function getItemType(item: TableItem): string {
 export function IntervalTable({ measurement, intervals, header, empty }: IntervalTableProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const isStacked = width < MIN_SINGLE_LINE_WIDTH || fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const startDate = formatOffset(measurement, 0, 'dayMonth');
   const hasRows = intervals.length > 0;
   const items = useMemo<TableItem[]>(
     () => (hasRows ? [HEADING, ...intervals] : []),
@@ -66,6 +69,7 @@ export function IntervalTable({ measurement, intervals, header, empty }: Interva
             <IntervalTableRow
               interval={item}
               measurement={measurement}
+              startDate={startDate}
               isStacked={isStacked}
               isLast={index === items.length - 1}
             />

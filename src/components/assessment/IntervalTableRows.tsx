@@ -27,8 +27,11 @@ export function HeadingRow({ isStacked }: { isStacked: boolean }) {
             {t('assessment.intervals.time')}
           </Text>
         )}
-        {INTERVAL_COLUMNS.map(({ subscript }) => (
-          <View key={subscript} style={[styles.levelColumn, styles.symbol]}>
+        {INTERVAL_COLUMNS.map(({ subscript, field }) => (
+          <View
+            key={field}
+            style={[styles.levelColumn, field === 'lmax' && styles.maximumColumn, styles.symbol]}
+          >
             <LevelSymbol subscript={subscript} />
           </View>
         ))}
@@ -48,6 +51,8 @@ export function HeadingRow({ isStacked }: { isStacked: boolean }) {
 interface IntervalTableRowProps {
   interval: Interval;
   measurement: Measurement;
+  /** A row shows its date only when it differs from this one. */
+  startDate: string;
   isStacked: boolean;
   isLast: boolean;
 }
@@ -55,6 +60,7 @@ interface IntervalTableRowProps {
 export const IntervalTableRow = memo(function IntervalTableRow({
   interval,
   measurement,
+  startDate,
   isStacked,
   isLast,
 }: IntervalTableRowProps) {
@@ -72,9 +78,11 @@ export const IntervalTableRow = memo(function IntervalTableRow({
   const caption = (
     <Row isWrapping style={styles.caption}>
       {isStacked && <Text variant="captionStrong">{time}</Text>}
-      <Text variant="caption" color="textMuted">
-        {date}
-      </Text>
+      {date !== startDate && (
+        <Text variant="caption" color="textMuted">
+          {date}
+        </Text>
+      )}
       {isExceeded && (
         <Row gap="xs">
           <Icon icon={TriangleAlert} size={12} color="danger" />
@@ -104,7 +112,7 @@ export const IntervalTableRow = memo(function IntervalTableRow({
             key={field}
             variant={field === 'laeq' ? 'bodyStrong' : 'body'}
             color={field === 'laeq' && isExceeded ? 'danger' : 'text'}
-            style={styles.levelColumn}
+            style={[styles.levelColumn, field === 'lmax' && styles.maximumColumn]}
             {...FITTED_TEXT}
           >
             {levels[index]}
@@ -122,7 +130,7 @@ export const IntervalTableRow = memo(function IntervalTableRow({
 const useStyles = createThemedStyles((colors) => ({
   row: {
     paddingHorizontal: spacing.md,
-    paddingVertical: 6,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.border,
@@ -141,8 +149,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.fill,
   },
-  timeColumn: { flexGrow: 1.85, flexBasis: 0 },
-  levelColumn: { flexGrow: 1, flexBasis: 0 },
+  timeColumn: { flexGrow: 1.8, flexBasis: 0 },
+  levelColumn: { flexGrow: 1, flexBasis: 0, paddingLeft: spacing.xxs },
+  // The maximum is the first to reach three digits.
+  maximumColumn: { flexGrow: 1.2 },
   symbol: { alignItems: 'flex-end' },
-  coverageColumn: { flexGrow: 1.45, flexBasis: 0 },
+  coverageColumn: { flexGrow: 1.4, flexBasis: 0 },
 }));

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SampleErrorNotice } from '@/components/charts/SampleErrorNotice';
 import { INTERVAL_LENGTH_OPTIONS } from '@/components/export/interval-length-options';
+import { MeasurementCaption } from '@/components/results/MeasurementCaption';
 import {
   Button,
   Column,
@@ -27,7 +28,6 @@ import { spacing } from '@/theme';
 import { IntervalsFooter } from './IntervalsFooter';
 import { IntervalTable } from './IntervalTable';
 import { LimitFilter } from './LimitFilter';
-import { MeasurementCaption } from './MeasurementCaption';
 import { PeriodsCard } from './PeriodsCard';
 
 export function IntervalsScreen({ measurement }: { measurement: Measurement }) {
@@ -98,6 +98,8 @@ function UnlockedScreen({ measurement }: { measurement: Measurement }) {
         {isWide && <ScrollView style={styles.sidebar}>{overview}</ScrollView>}
         <Column style={styles.table}>
           <IntervalTable
+            // Beside the controls, other rows start from the top. Below them, the position is kept.
+            key={isWide ? `${lengthMin}-${isFiltered}` : undefined}
             measurement={measurement}
             intervals={shownIntervals ?? []}
             header={isWide ? undefined : overview}

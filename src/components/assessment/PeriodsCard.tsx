@@ -35,9 +35,10 @@ export function PeriodsCard({ measurement }: { measurement: Measurement }) {
 
 function PeriodLevelRow({ row }: { row: PeriodRow }) {
   const { t } = useTranslation();
-  const { subscript, name, level, evaluated, coverage } = row;
+  const { subscript, name, level, evaluated, coverage, remark } = row;
   const isLden = subscript === 'den';
-  const detail = evaluated && coverage && t('assessment.periods.coverage', { evaluated, coverage });
+  const detail =
+    evaluated && coverage ? t('assessment.periods.coverage', { evaluated, coverage }) : remark;
   const spokenLevel = t('levels.spoken.value', { name: getSpokenLevelName(subscript), level });
   const color = isLden ? 'accent' : 'text';
 

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Metric, MetricGrid } from '@/components/levels';
+import { MeasurementCaption } from '@/components/results/MeasurementCaption';
 import { Column, HeroCard, Row, Text } from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import type { AssessedSource } from '@/lib/assessment/source-assessment';
 import { formatAssessmentValues } from '@/lib/assessment/source-working';
-
-import { MeasurementCaption } from './MeasurementCaption';
 
 interface RatingCardProps {
   measurement: Measurement;

@@ -62,14 +62,10 @@ function Outcome({ measurement, assessment, candidates }: OutcomeProps) {
               assessment={assessment}
               candidates={candidates}
             />
-          </>
-        }
-        end={
-          <>
             <SpectraSection measurement={measurement} residual={assessment.residual} />
-            <WorkingSection assessment={assessment} />
           </>
         }
+        end={<WorkingSection assessment={assessment} />}
       />
     </>
   );

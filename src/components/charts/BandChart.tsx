@@ -66,7 +66,11 @@ function BandPlot(input: BandChartInput) {
           />
         ))}
         {comparisonPath !== '' && (
-          <Path d={comparisonPath} fill="none" stroke={colors.text} strokeWidth={1.5} />
+          <>
+            {/* The outline keeps the line visible over the bars. */}
+            <Path d={comparisonPath} fill="none" stroke={colors.card} strokeWidth={4} />
+            <Path d={comparisonPath} fill="none" stroke={colors.text} strokeWidth={1.5} />
+          </>
         )}
       </Svg>
       <AxisLabels plot={plot} labels={frequencyLabels} />

@@ -3,16 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DeviceClassBadge, LevelMetric } from '@/components/levels';
-import { Button, Column, Divider, HeroCard, Row, Text } from '@/components/ui';
+import { LevelMetric } from '@/components/levels';
+import { Button, Column, Divider, HeroCard, Text } from '@/components/ui';
 import { formatDuration } from '@/core/format/durations';
 import { getSummaryLevels } from '@/core/format/level-symbols';
-import { formatTimeSpan } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 import { useMeasurementInProgress } from '@/hooks/useRecorder';
 import { spacing } from '@/theme';
 
 import { LimitPill } from './LimitPill';
+import { MeasurementCaption } from './MeasurementCaption';
 import { SummaryMetrics } from './SummaryMetrics';
 
 export function SummaryCard({ measurement }: { measurement: Measurement }) {
@@ -20,32 +20,19 @@ export function SummaryCard({ measurement }: { measurement: Measurement }) {
   const isMeasuring = useMeasurementInProgress() !== undefined;
   const { id, projectId, results } = measurement;
   const [laeq] = getSummaryLevels(results);
-  const excludedText =
-    results?.excludedS &&
-    t('results.summary.excluded', { duration: formatDuration(results.excludedS) });
+  const excludedText = results?.excludedS
+    ? t('results.summary.excluded', { duration: formatDuration(results.excludedS) })
+    : undefined;
 
   return (
     <HeroCard style={styles.card}>
-      <Column gap="xxs">
-        <Row align="flex-start" justify="space-between">
-          <Column isFlexible>
-            <Text role="heading" variant="rowTitle">
-              {measurement.name}
-            </Text>
-          </Column>
-          <DeviceClassBadge deviceClass={measurement.deviceClass} />
-        </Row>
-        <Text variant="caption" color="textMuted">
-          {[formatTimeSpan(measurement, measurement.spanS), excludedText]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
+      <MeasurementCaption measurement={measurement} detail={excludedText}>
         {measurement.deviceClass === 'indicative' && (
           <Text variant="caption" color="warning">
             {t('results.indicative')}
           </Text>
         )}
-      </Column>
+      </MeasurementCaption>
       <Column gap="xs">
         <LevelMetric {...laeq} isLowerBound={results?.isLowerBound} size="hero" color="accent" />
         <LimitPill measurement={measurement} />

@@ -12,6 +12,8 @@ export interface PeriodRow {
   /** Absent for Lden, like coverage. */
   evaluated?: string;
   coverage?: string;
+  /** The penalties of Lden. */
+  remark?: string;
 }
 
 /** Returns false for a measurement too short to describe a period of the day. */
@@ -32,5 +34,6 @@ export function formatPeriodRows(periods: PeriodLevels): PeriodRow[] {
   if (periods.lden === undefined) return rows;
   const isLowerBound = PERIOD_NAMES.some((name) => periods[name].isLowerBound);
   const level = formatLevel(periods.lden, isLowerBound);
-  return [...rows, { subscript: 'den', name: t('assessment.periods.names.den'), level }];
+  const remark = t('assessment.periods.penalties');
+  return [...rows, { subscript: 'den', name: t('assessment.periods.names.den'), level, remark }];
 }

@@ -57,12 +57,12 @@ function renderPeriodTable(periods: PeriodLevels): Content {
     { heading: t('report.intervals.evaluated'), widthPercent: 24, isNumeric: true },
     createNumericColumn(t('assessment.intervals.coverage')),
   ];
-  const rows = formatPeriodRows(periods).map(({ subscript, name, level, evaluated, coverage }) => [
-    renderSymbol(subscript),
-    name,
-    html`<strong>${level}</strong>`,
-    evaluated,
-    coverage,
+  const rows = formatPeriodRows(periods).map((row) => [
+    renderSymbol(row.subscript),
+    [row.name, row.remark].filter(Boolean).join(' · '),
+    html`<strong>${row.level}</strong>`,
+    row.evaluated,
+    row.coverage,
   ]);
   return renderSection(`${t('assessment.periods.title')}, dB`, renderTable(columns, rows));
 }

@@ -1,10 +1,19 @@
+import type { ReactNode } from 'react';
+
 import { DeviceClassBadge } from '@/components/levels';
 import { Column, Row, Text } from '@/components/ui';
 import { formatTimeSpan } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 
+interface MeasurementCaptionProps {
+  measurement: Measurement;
+  /** Follows the time span. */
+  detail?: string;
+  children?: ReactNode;
+}
+
 /** Names the measurement that a screen's figures belong to. */
-export function MeasurementCaption({ measurement }: { measurement: Measurement }) {
+export function MeasurementCaption({ measurement, detail, children }: MeasurementCaptionProps) {
   return (
     <Column gap="xxs">
       <Row align="flex-start" justify="space-between">
@@ -16,8 +25,9 @@ export function MeasurementCaption({ measurement }: { measurement: Measurement }
         <DeviceClassBadge deviceClass={measurement.deviceClass} />
       </Row>
       <Text variant="caption" color="textMuted">
-        {formatTimeSpan(measurement, measurement.spanS)}
+        {[formatTimeSpan(measurement, measurement.spanS), detail].filter(Boolean).join(' · ')}
       </Text>
+      {children}
     </Column>
   );
 }
