@@ -1,12 +1,13 @@
 import { openBackup, restoreBackup } from '@/lib/backup/restore-backup';
 import { saveMeasurementEdits } from '@/lib/measurements/save-edits';
+import { capturePhoto, findPhotoUri } from '@/lib/media/photos';
 import { listProjectSummaries } from '@/lib/projects/project-summaries';
 import { createProject } from '@/lib/projects/save-project';
 import { Recorder } from '@/lib/recording/recorder';
 import { computeResults } from '@/lib/samples';
 import { deleteMeasurement, deleteProject, finishPendingDeletions } from '@/lib/storage/deletion';
 
-import { createTestServices, relaunchTestServices } from '../dev/stand-ins';
+import { createImageBytes, createTestServices, relaunchTestServices } from '../dev/stand-ins';
 import { createBackup, readUserData, setUpBackupSource } from './support/backup';
 import { buildRequest, PRE_ROLL_S } from './support/recording';
 
@@ -90,6 +91,23 @@ describe.each(Object.entries(FAULT_MODES))('when each write in turn %s', (_name,
         expect(stored.filter((item) => /running|paused/.test(item.state))).toEqual([]);
         if (state) expect(stored).toHaveLength(1);
         if (state?.phase === 'ended') expect(stored[0]).toEqual(state.measurement);
+      },
+    );
+  });
+
+  it('a photo has its record and its file exactly when it was reported as saved', async () => {
+    const stamp = { measurementId: 'residual', tOffsetS: 10 };
+    await injectAtEachWrite(
+      await setUpBackupSource(),
+      (services) => {
+        const takePhoto = async () =>
+          services.volume.createTemporaryFile('a.jpg', createImageBytes());
+        return succeeds(capturePhoto(services, stamp, { takePhoto }));
+      },
+      async (services, isSaved) => {
+        const photos = (await services.records.getMediaItems('residual').list()).records;
+        const uris = photos.map((photo) => findPhotoUri(services, photo));
+        expect(uris).toEqual(isSaved ? [expect.any(String)] : []);
       },
     );
   });
