@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListGroup, ListRow, Section } from '@/components/ui';
+import { MAX_OFFSET_DB } from '@/core/calibration/tolerances';
 import type { Calibration } from '@/core/records';
 import { useCalibrations } from '@/hooks/useRecords';
 import { formatRelativeDayTime } from '@/i18n/relative-day';
@@ -19,7 +20,7 @@ function HistoryRow({ calibration }: { calibration: Calibration }) {
   const { t } = useTranslation();
   const { clock, region } = useDependencies();
   const title = formatRelativeDayTime(calibration.at, region.getTimeZone(), clock.getNow());
-  const value = describeOffset(calibration.offsetDb);
+  const value = describeOffset(calibration.offsetDb, MAX_OFFSET_DB);
 
   if (!calibration.traceable) {
     const subtitle = t('calibration.history.manual');

@@ -11,7 +11,7 @@ export function DriftNotice({ measurement }: { measurement: Measurement }) {
   const { t } = useTranslation();
   const { postCalibration } = usePostCalibration(measurement);
   if (!postCalibration?.isDriftExcessive) return null;
-  const drift = formatLevelDifference(postCalibration.driftDb);
+  const drift = formatLevelDifference(postCalibration.driftDb, MAX_DRIFT_DB);
   return (
     <Notice
       tone="danger"

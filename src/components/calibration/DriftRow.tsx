@@ -17,7 +17,7 @@ export function DriftRow({ driftDb, isDriftExcessive }: Omit<PostCalibration, 'r
       subtitle={t(`calibration.card.${isDriftExcessive ? 'driftBeyond' : 'driftWithin'}`, {
         limitDb: MAX_DRIFT_DB,
       })}
-      value={describeOffset(driftDb)}
+      value={describeOffset(driftDb, MAX_DRIFT_DB)}
     />
   );
 }

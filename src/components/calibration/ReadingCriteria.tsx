@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui';
 import { computeDrift, isValidReading } from '@/core/calibration/post-calibration';
 import { STABLE_DURATION_S } from '@/core/calibration/reading';
-import { MAX_DEVIATION_DB, MAX_OFFSET_DB } from '@/core/calibration/tolerances';
+import { MAX_DEVIATION_DB, MAX_DRIFT_DB, MAX_OFFSET_DB } from '@/core/calibration/tolerances';
 import { formatDecimal, formatLevelDifference } from '@/core/format/numbers';
 import type { Calibration, CalibrationFailure } from '@/core/records';
 import { formatRelativeDay } from '@/i18n/relative-day';
@@ -62,7 +62,7 @@ export function ReadingCriteria({ attempt, previous, isCheck }: ReadingCriteriaP
         {...getBadge('offsetTooLarge')}
         title={t('calibration.criteria.offset')}
         subtitle={t('calibration.criteria.limit', { limitDb: MAX_OFFSET_DB })}
-        value={describeOffset(reading.offsetDb)}
+        value={describeOffset(reading.offsetDb, MAX_OFFSET_DB)}
       />
       <ListRow
         {...getBadge('unstable')}
@@ -80,7 +80,7 @@ export function ReadingCriteria({ attempt, previous, isCheck }: ReadingCriteriaP
             day: formatRelativeDay(previous.at, region.getTimeZone(), clock.getNow()),
             offset: formatLevelDifference(previous.offsetDb),
           })}
-          value={describeOffset(drift.driftDb)}
+          value={describeOffset(drift.driftDb, MAX_DRIFT_DB)}
         />
       )}
     </ListGroup>

@@ -11,6 +11,7 @@ it.each([
   [52, 50],
   [33.2, 30.2],
   [48, 50],
+  [40, 50],
 ])('returns the total as an upper bound for %d dB over %d dB', (totalDb, residualDb) => {
   expect(assessSource({ totalDb, residualDb })).toMatchObject({
     specificDb: totalDb,

@@ -1,6 +1,5 @@
+import { exceedsTolerance } from '@/core/format/numbers';
 import { toEnergy } from '@/core/levels';
-
-import { COMPARISON_TOLERANCE_DB } from './tolerance';
 
 /** ISO 1996-2:2017: at this difference or less, the residual sound cannot be subtracted. */
 export const MIN_CORRECTABLE_DIFFERENCE_DB = 3;
@@ -34,7 +33,8 @@ export function assessSource({
   characterCorrectionDb = 0,
 }: SourceAssessmentInput): SourceAssessment {
   const differenceDb = totalDb - residualDb;
-  const isUpperBound = differenceDb <= MIN_CORRECTABLE_DIFFERENCE_DB + COMPARISON_TOLERANCE_DB;
+  const isUpperBound =
+    differenceDb < 0 || !exceedsTolerance(differenceDb, MIN_CORRECTABLE_DIFFERENCE_DB);
   const specificDb = isUpperBound
     ? totalDb
     : 10 * Math.log10(toEnergy(totalDb) - toEnergy(residualDb));

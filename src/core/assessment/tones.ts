@@ -1,6 +1,7 @@
 import type { BandLevel } from '@/core/records';
 
-import { COMPARISON_TOLERANCE_DB } from './tolerance';
+// Absorbs floating-point error when an excess is exactly at its threshold.
+const COMPARISON_TOLERANCE_DB = 1e-9;
 
 // ISO 1996-2:2017, simplified method: the excess over both adjacent bands that marks a tone.
 const TONE_THRESHOLDS = [

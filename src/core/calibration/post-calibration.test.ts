@@ -21,8 +21,10 @@ it('gives the difference between the offsets as drift', () => {
 
 it.each([
   [1.9, false],
+  [1.91, true],
   [2, true],
   [0.9, false],
+  [0.89, true],
   [0.8, true],
 ])('flags an offset of %d dB after +1.4 dB as excessive: %s', (offsetDb, expected) => {
   const postCalibration = findPostCalibration(measurement, [buildCheck({ offsetDb })]);

@@ -1,11 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import minBy from 'lodash/minBy';
 
+import { exceedsTolerance } from '@/core/format/numbers';
 import { getInstantMs } from '@/core/format/times';
 import { isSameConfiguration } from '@/core/microphones/device-status';
 import type { Calibration, CalibratorReading, Measurement } from '@/core/records';
 
-import { isWithinLimit, MAX_DRIFT_DB } from './tolerances';
+import { MAX_DRIFT_DB } from './tolerances';
 
 type CalibratedMeasurement = Pick<Measurement, 'calibration' | 'startedAt' | 'spanS'>;
 
@@ -35,7 +36,7 @@ export function isInPostCalibrationWindow(
 
 export function computeDrift(before: Calibration, afterOffsetDb: number) {
   const driftDb = afterOffsetDb - before.offsetDb;
-  return { driftDb, isDriftExcessive: !isWithinLimit(driftDb, MAX_DRIFT_DB) };
+  return { driftDb, isDriftExcessive: exceedsTolerance(driftDb, MAX_DRIFT_DB) };
 }
 
 /**

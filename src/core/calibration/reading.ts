@@ -4,9 +4,10 @@ import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 
 import { BAND_CENTERS_HZ, BLOCKS_PER_SECOND, type MeterBlock } from '@/core/dsp/meter-block';
+import { exceedsTolerance } from '@/core/format/numbers';
 import type { CalibrationFailure } from '@/core/records';
 
-import { isWithinLimit, MAX_DEVIATION_DB, MAX_OFFSET_DB } from './tolerances';
+import { MAX_DEVIATION_DB, MAX_OFFSET_DB } from './tolerances';
 
 export const READING_DURATION_S = 5;
 export const STABLE_DURATION_S = 3;
@@ -73,7 +74,7 @@ export function evaluateReading(
   const failures: CalibrationFailure[] = [];
   if (finalBlocks.some(({ isOverloaded }) => isOverloaded)) failures.push('clipping');
   if (toneCenterHz !== findBandCenterHz(tone.frequencyHz)) failures.push('wrongFrequency');
-  if (deviationDb > MAX_DEVIATION_DB) failures.push('unstable');
-  if (!isWithinLimit(offsetDb, MAX_OFFSET_DB)) failures.push('offsetTooLarge');
+  if (exceedsTolerance(deviationDb, MAX_DEVIATION_DB)) failures.push('unstable');
+  if (exceedsTolerance(offsetDb, MAX_OFFSET_DB)) failures.push('offsetTooLarge');
   return { measuredDb, offsetDb, deviationDb, toneCenterHz, failures };
 }

@@ -39,3 +39,13 @@ it.each([
 ])('formats the difference %d as %s', (differenceDb, expected) => {
   expect(formatLevelDifference(differenceDb)).toBe(expected);
 });
+
+it.each([
+  [0.5, '+0.5'],
+  [0.504, '+0.5'],
+  [0.54, '+0.54'],
+  [-0.51, '−0.51'],
+  [0.56, '+0.6'],
+])('formats a difference of %d dB against a limit of 0.5 dB as %s', (differenceDb, expected) => {
+  expect(formatLevelDifference(differenceDb, 0.5)).toBe(expected);
+});

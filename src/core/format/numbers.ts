@@ -24,9 +24,22 @@ export function formatLevel(levelDb: number | undefined, isLowerBound = false): 
   return (isLowerBound ? '≥' : '') + formatDecimal(levelDb, 1);
 }
 
-/** Returns "+1.4", "−0.3" or "0.0". */
-export function formatLevelDifference(differenceDb: number): string {
-  const text = formatDecimal(differenceDb, 1);
+/** Compares the magnitude of differenceDb with limitDb at 0.01 dB, the resolution of stored levels. */
+export function exceedsTolerance(differenceDb: number, limitDb: number): boolean {
+  return Math.abs(Number(differenceDb.toFixed(2))) > limitDb;
+}
+
+/** Returns one decimal, or two where one would print a difference beyond limitDb as limitDb. */
+export function formatAgainstTolerance(differenceDb: number, limitDb: number): string {
+  const isExcessHidden =
+    exceedsTolerance(differenceDb, limitDb) &&
+    !exceedsTolerance(roundAsPrinted(differenceDb), limitDb);
+  return formatDecimal(differenceDb, isExcessHidden ? 2 : 1);
+}
+
+/** Returns "+1.4", "−0.3" or "0.0"; with the limitDb 0.5, "+0.54". */
+export function formatLevelDifference(differenceDb: number, limitDb = Infinity): string {
+  const text = formatAgainstTolerance(differenceDb, limitDb);
   return Number(text) > 0 ? `+${text}` : text;
 }
 

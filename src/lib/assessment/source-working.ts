@@ -1,7 +1,13 @@
 import compact from 'lodash/compact';
 
+import { MIN_CORRECTABLE_DIFFERENCE_DB } from '@/core/assessment';
 import type { LevelSubscript } from '@/core/format/level-symbols';
-import { formatLevel, formatLevelDifference, NO_DATA_TEXT } from '@/core/format/numbers';
+import {
+  formatAgainstTolerance,
+  formatLevel,
+  formatLevelDifference,
+  NO_DATA_TEXT,
+} from '@/core/format/numbers';
 import { t } from '@/i18n';
 import {
   getQualifications,
@@ -32,7 +38,7 @@ export function formatAssessmentValues(assessment: AssessedSource) {
   return {
     total: formatLevel(assessment.totalDb),
     residual: formatLevel(assessment.residualDb),
-    difference: formatLevel(differenceDb),
+    difference: formatAgainstTolerance(differenceDb, MIN_CORRECTABLE_DIFFERENCE_DB),
     specific: bound + formatLevel(specificDb),
     character: formatLevelDifference(assessment.characterCorrectionDb ?? 0),
     rating: bound + formatLevel(ratingDb),

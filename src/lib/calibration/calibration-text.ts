@@ -21,9 +21,9 @@ export function describeTone({ nominalDb, frequencyHz }: CalibratorTone): string
   return t('calibration.tone', { level: formatLevel(nominalDb), frequencyHz });
 }
 
-/** Returns "+1.4 dB". */
-export function describeOffset(offsetDb: number): string {
-  return t('calibration.decibels', { value: formatLevelDifference(offsetDb) });
+/** Returns "+1.4 dB". See formatLevelDifference for limitDb. */
+export function describeOffset(offsetDb: number, limitDb?: number): string {
+  return t('calibration.decibels', { value: formatLevelDifference(offsetDb, limitDb) });
 }
 
 export function describeAbortCause(cause: Exclude<ReadingAbortCause, 'cancelled'>): string {

@@ -41,7 +41,7 @@ function describeOverloads({ overloadCount, results }: Measurement): Qualificati
 
 function describeDrift({ postCalibration }: QualifiedMeasurement): Qualification | undefined {
   if (!postCalibration?.isDriftExcessive) return undefined;
-  const drift = formatLevelDifference(postCalibration.driftDb);
+  const drift = formatLevelDifference(postCalibration.driftDb, MAX_DRIFT_DB);
   return {
     tone: 'danger',
     title: t('report.qualifications.drift', { drift }),

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
+import { MAX_DRIFT_DB } from '@/core/calibration/tolerances';
 import { formatLevel, formatLevelDifference } from '@/core/format/numbers';
 import { formatTime } from '@/core/format/times';
 import type { CalibratorReading, DeviceSnapshot, Measurement } from '@/core/records';
@@ -56,7 +57,9 @@ function renderReadings(before: CalibratorReading, { measurement, postCalibratio
   ];
   if (postCalibration) {
     const { reading, driftDb, isDriftExcessive } = postCalibration;
-    const drift = t('report.calibration.drift', { drift: formatLevelDifference(driftDb) });
+    const drift = t('report.calibration.drift', {
+      drift: formatLevelDifference(driftDb, MAX_DRIFT_DB),
+    });
     rows.push([
       t('report.calibration.after'),
       ...getReadingCells(reading, timeZone),
