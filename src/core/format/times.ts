@@ -11,14 +11,15 @@ const TIME_PATTERNS = {
   dayMonth: 'd MMM',
   isoDate: 'yyyy-MM-dd',
   isoOffset: 'xxx',
-  minute: 'HH:mm',
-  second: 'HH:mm:ss',
   utcOffset: "'UTC'xxx",
 };
 
+// The length of each time of day within an ISO string's "HH:mm:ss".
+const TIME_OF_DAY_LENGTHS = { minute: 5, second: 8 };
+
 export type SiteClock = Pick<Measurement, 'startedAt' | 'timeZone'>;
 
-export type TimeStyle = keyof typeof TIME_PATTERNS;
+export type TimeStyle = keyof typeof TIME_PATTERNS | keyof typeof TIME_OF_DAY_LENGTHS;
 
 /** Formats instant (an ISO string, epoch milliseconds or a Date) on the clock of timeZone. */
 export function formatTime(
@@ -26,7 +27,15 @@ export function formatTime(
   timeZone: string,
   style: TimeStyle,
 ): string {
-  return formatInTimeZone(instant, timeZone, TIME_PATTERNS[style]);
+  if (style !== 'minute' && style !== 'second') {
+    return formatInTimeZone(instant, timeZone, TIME_PATTERNS[style]);
+  }
+  // formatInTimeZone is an hour late for a time of day that the phone's own zone skips that day.
+  const instantMs = new Date(instant).getTime();
+  const [, timeOfDay] = new Date(instantMs + getUtcOffsetMs(instantMs, timeZone))
+    .toISOString()
+    .split('T');
+  return timeOfDay.slice(0, TIME_OF_DAY_LENGTHS[style]);
 }
 
 /** Returns the epoch milliseconds at offsetS into a measurement. */

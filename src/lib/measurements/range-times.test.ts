@@ -42,6 +42,19 @@ describe('parseRangeTime with clock time', () => {
     expect(parseRangeTime(MEASUREMENT, '22:00', 'clock', 23 * 3600)).toBe(24 * 3600 + 299.5);
   });
 
+  it.each(['2027-10-31T00:10:00.000Z', '2027-10-31T01:10:00.000Z'])(
+    'finds a time in the repeated hour for a measurement that starts at %s',
+    (startedAt) => {
+      const measurement = { startedAt, timeZone: 'Europe/Berlin', spanS: 900 };
+      expect(parseRangeTime(measurement, '02:15', 'clock', 0)).toBe(300);
+    },
+  );
+
+  it('finds a time after the clocks go forward', () => {
+    const measurement = { ...MEASUREMENT, startedAt: '2027-03-27T23:00:00.000Z' };
+    expect(parseRangeTime(measurement, '04:00', 'clock', 0)).toBe(3 * 3600);
+  });
+
   it('maps the second of the start to offset 0', () => {
     expect(parseRangeTime(MEASUREMENT, '21:55', 'clock', 60)).toBe(0);
   });

@@ -1,9 +1,9 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
+import uniq from 'lodash/uniq';
 
 import { formatElapsed } from '@/core/format/durations';
-import { formatOffset } from '@/core/format/times';
+import { formatOffset, getInstantMs, getUtcOffsetMs } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 
 export const TIME_BASES = ['elapsed', 'clock'] as const;
@@ -33,15 +33,20 @@ function parseTimeParts(text: string): number[] | undefined {
 /** Returns the occurrence of a time of day that is inside the measurement and nearest to nearS. */
 function findClockOffsetS(measurement: TimedMeasurement, timeOfDay: string, nearS: number): number {
   const { startedAt, timeZone, spanS } = measurement;
-  const offsetsS = [...range(0, spanS, HALF_DAY_S), spanS].map((dayOffsetS) => {
-    const date = formatOffset(measurement, dayOffsetS, 'isoDate');
-    const instantMs = fromZonedTime(`${date}T${timeOfDay}`, timeZone).getTime();
-    return (instantMs - Date.parse(startedAt)) / 1000;
-  });
+  const probeOffsetsS = [...range(0, spanS, HALF_DAY_S), spanS];
+  const dates = probeOffsetsS.map((offsetS) => formatOffset(measurement, offsetS, 'isoDate'));
+  // When the clocks go back, one date has the same time of day at two UTC offsets.
+  const utcOffsetsMs = uniq(
+    probeOffsetsS.map((offsetS) => getUtcOffsetMs(getInstantMs(measurement, offsetS), timeZone)),
+  );
+  const offsetsS = dates
+    .map((date) => Date.parse(`${date}T${timeOfDay}Z`) - Date.parse(startedAt))
+    .flatMap((shiftedMs) => utcOffsetsMs.map((utcOffsetMs) => (shiftedMs - utcOffsetMs) / 1000))
+    .filter((offsetS) => formatOffset(measurement, offsetS, 'second') === timeOfDay);
   // The second in which the measurement started begins up to 1 s before offset 0.
   const insideOffsetsS = offsetsS.filter((offsetS) => offsetS > -1 && offsetS <= spanS);
   const nearestS = minBy(insideOffsetsS, (offsetS) => Math.abs(offsetS - nearS));
-  return nearestS === undefined ? offsetsS[0] : Math.max(nearestS, 0);
+  return nearestS === undefined ? (offsetsS[0] ?? -1) : Math.max(nearestS, 0);
 }
 
 /**
