@@ -1,17 +1,11 @@
 import { getInstantMs } from '@/core/format/times';
-import {
-  type InterruptionCause,
-  isInProgress,
-  type Measurement,
-  measurementSchema,
-} from '@/core/records';
+import type { InterruptionCause, Measurement } from '@/core/records';
 import { SampleFileError } from '@/core/sample-file';
 import type { Dependencies } from '@/lib/dependencies';
 import { computeResults } from '@/lib/samples';
+import { listMeasurementsInProgress } from '@/lib/storage/measurements-in-progress';
 
 type Storage = Pick<Dependencies, 'records' | 'dataFiles' | 'clock'>;
-
-const progressSchema = measurementSchema.pick({ id: true, state: true });
 
 /** A measurement that ended before its first write has no sample file, and gets no results. */
 export async function addResults(storage: Storage, measurement: Measurement): Promise<Measurement> {
@@ -42,9 +36,8 @@ export async function recoverMeasurements(
   storage: Storage,
   onError: (error: unknown) => void,
 ): Promise<Measurement[]> {
-  const { records } = await storage.records.measurements.listFields(progressSchema);
   const recovered: Measurement[] = [];
-  for (const { id } of records.filter(isInProgress)) {
+  for (const { id } of await listMeasurementsInProgress(storage.records)) {
     await endMeasurement(storage, id, 'appKilled').then(
       (measurement) => recovered.push(measurement),
       onError,

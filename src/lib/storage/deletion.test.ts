@@ -91,3 +91,11 @@ it('deletes all data, exports and the query snapshot but keeps the entitlement',
   expect(await listContents(services)).toEqual({ keys: ['entitlement'], directories: [] });
   expect(services.cacheFiles.listDirectory('')).toEqual([]);
 });
+
+it('deletes all data when an unreadable measurement is marked as running', async () => {
+  const services = await setUp();
+  const damagedRecord = { formatVersion: 1, id: 'm1', state: 'running' };
+  await services.keyValueStore.setItem('levelbook/measurement/m1', JSON.stringify(damagedRecord));
+  await deleteAllData(services);
+  expect(await services.records.measurements.listIds()).toEqual([]);
+});

@@ -1,6 +1,7 @@
-import { isInProgress, measurementSchema, type PendingDeletion } from '@/core/records';
+import type { PendingDeletion } from '@/core/records';
 import type { Dependencies } from '@/lib/dependencies';
 
+import { listMeasurementsInProgress } from './measurements-in-progress';
 import { getMeasurementDirectory, getTemplateDirectory } from './paths';
 import { listProjectMeasurementIds } from './project-measurements';
 import { QUERY_CACHE_KEY, type RecordType } from './record-store';
@@ -19,8 +20,6 @@ const USER_RECORD_TYPES: RecordType[] = [
   'pendingDeletion',
 ];
 
-const progressSchema = measurementSchema.pick({ id: true, state: true });
-
 export class MeasurementInProgressError extends Error {
   constructor(measurementId: string) {
     super(`Measurement ${measurementId} cannot be deleted while it is running or paused`);
@@ -29,8 +28,7 @@ export class MeasurementInProgressError extends Error {
 
 /** Checks the measurements with the given ids, or all measurements. */
 async function assertNoneInProgress({ records }: Storage, measurementIds?: string[]) {
-  const measurements = await records.measurements.listFields(progressSchema, measurementIds);
-  const inProgress = measurements.records.find(isInProgress);
+  const [inProgress] = await listMeasurementsInProgress(records, measurementIds);
   if (inProgress) throw new MeasurementInProgressError(inProgress.id);
 }
 
