@@ -15,8 +15,8 @@ function createBlockRecorder(overrides: Partial<Measurement>) {
   const path = getSampleFilePath(measurement.id);
   return {
     blocks,
-    addBlocks(blockCount: number) {
-      for (let index = 0; index < blockCount; index++) blocks.addBlock(block);
+    addBlocks(blockCount: number, isPaused = false) {
+      for (let index = 0; index < blockCount; index++) blocks.addBlock(block, isPaused);
     },
     countStoredRecords: () =>
       (services.dataFiles.getSizeBytes(path) - HEADER_BYTE_COUNT) / RECORD_BYTE_COUNT,
@@ -40,9 +40,7 @@ it('ends an open measurement of the free tier at 5 min', () => {
 
 it('does not count a pause towards the planned duration', () => {
   const { blocks, addBlocks } = createBlockRecorder({ plannedDurationS: 1 });
-  blocks.isPaused = true;
-  addBlocks(16);
-  blocks.isPaused = false;
+  addBlocks(16, true);
   addBlocks(16);
   expect(blocks.spanS).toBe(3);
 });

@@ -1,7 +1,13 @@
-import { BLOCK_DURATION_S, BLOCKS_PER_SECOND, type MeterBlock } from '@/core/dsp/meter-block';
+import { BLOCKS_PER_SECOND, type MeterBlock } from '@/core/dsp/meter-block';
 import { RunningLevels } from '@/core/levels';
 import type { ExcludedRange, InterruptionCause, Measurement } from '@/core/records';
-import { encodeRecord, GAP_RECORD, type SampleRecord } from '@/core/sample-file';
+import {
+  encodeRecord,
+  GAP_RECORD,
+  hasFlag,
+  type SampleRecord,
+  UNMEASURED_FLAGS,
+} from '@/core/sample-file';
 import type { Dependencies } from '@/lib/dependencies';
 import { createSampleWriter, type SampleWriter } from '@/lib/samples';
 
@@ -19,17 +25,15 @@ export interface RecordingEnd {
 
 /** Stores meter blocks. The block count is the only clock, because timers can be frozen. */
 export class BlockRecorder {
-  isPaused = false;
   /** Set once; later blocks are ignored. */
   end?: RecordingEnd;
-  /** The offset at which the latest block outside a pause ends. */
+  /** The offset at which the latest measured block ends. */
   lastMeasuredS = 0;
 
   private writer?: SampleWriter;
   private readonly levels;
   private readonly recentRecords = new RecentRecords();
   private readonly durationLimitS;
-  private delayBlockCount;
   private silentBlockCount = 0;
   private unflushedBlockCount = 0;
 
@@ -40,25 +44,18 @@ export class BlockRecorder {
   ) {
     this.levels = new RunningLevels(measurement);
     this.durationLimitS = getDurationLimitS(measurement) ?? Infinity;
-    this.delayBlockCount = (measurement.startDelayS ?? 0) * BLOCKS_PER_SECOND;
   }
 
   get spanS(): number {
     return this.levels.spanS;
   }
 
-  get remainingDelayS(): number {
-    return this.delayBlockCount * BLOCK_DURATION_S;
-  }
-
   get currentDb(): number | undefined {
     return this.recentRecords.getCurrentDb();
   }
 
-  addBlock(block: MeterBlock): void {
-    this.addRecord(
-      block.isSilent ? GAP_RECORD : encodeRecord(block, this.levelOffsetDb, this.isPaused),
-    );
+  addBlock(block: MeterBlock, isPaused = false): void {
+    this.addRecord(block.isSilent ? GAP_RECORD : encodeRecord(block, this.levelOffsetDb, isPaused));
     this.silentBlockCount = block.isSilent ? this.silentBlockCount + 1 : 0;
     if (this.silentBlockCount >= MAX_SILENT_BLOCK_COUNT) this.close('silenced');
   }
@@ -101,14 +98,10 @@ export class BlockRecorder {
 
   private addRecord(record: SampleRecord): void {
     if (this.end) return;
-    if (this.delayBlockCount > 0) {
-      this.delayBlockCount -= 1;
-      return;
-    }
     this.write((writer) => writer.append(record));
     this.levels.add(record);
     this.recentRecords.add(record);
-    if (!this.isPaused) this.lastMeasuredS = this.spanS;
+    if (!hasFlag(record, 0, UNMEASURED_FLAGS)) this.lastMeasuredS = this.spanS;
 
     if (++this.unflushedBlockCount >= FLUSH_INTERVAL_BLOCK_COUNT) this.flush();
     if (this.levels.durationS >= this.durationLimitS) this.close();

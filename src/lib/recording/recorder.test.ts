@@ -91,6 +91,16 @@ describe('start delay', () => {
     expect(results?.lmax).toBeCloseTo(60, 1);
   });
 
+  it.each(['S', 'I'] as const)('leaves no delayed sound in detector %s', async (timeWeighting) => {
+    const request = { startDelayS: 5, timeWeighting };
+    const { audioInput, stop } = await startRecording(createTestServices(), request);
+    audioInput.signal = createTone(90);
+    audioInput.advance(4);
+    audioInput.signal = createTone(60);
+    audioInput.advance(3);
+    expect((await stop()).results?.selected.lmax).toBeCloseTo(60, 1);
+  });
+
   it('leaves no record when it is cancelled', async () => {
     const { recorder, records } = await startRecording(createTestServices(), { startDelayS: 5 });
     await recorder.stop();
@@ -121,6 +131,24 @@ describe('pause', () => {
     const { results } = await stop();
     expect(results?.laeq).toBeCloseTo(60, 1);
     expect(results?.lmax).toBeLessThan(60.5);
+  });
+
+  it('leaves its sound out when it ends inside a block', async () => {
+    const services = createTestServices();
+    services.audioInput.signal = createTone(35);
+    const { recorder, audioInput, stop } = await startRecording(services);
+    audioInput.advance(1);
+    await recorder.setPaused(true);
+    audioInput.advance(1);
+    audioInput.signal = createTone(85, 100);
+    audioInput.advance(0.122);
+    audioInput.signal = createTone(35);
+    await recorder.setPaused(false);
+    audioInput.advance(3);
+    expect((await stop()).results).toMatchObject({
+      lmax: expect.closeTo(35, 0),
+      lceq: expect.closeTo(35, 0),
+    });
   });
 
   it('follows the button in the system notification', async () => {

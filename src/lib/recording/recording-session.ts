@@ -7,7 +7,7 @@ import { BlockRecorder, type RecordingEnd } from './block-recorder';
 import { LIVE_UPDATE_INTERVAL_S } from './live-values';
 import type { OpenMeasurement } from './open-measurement';
 import type { RecorderState } from './recorder-state';
-import { createSamplePipeline } from './sample-pipeline';
+import { SamplePipeline } from './sample-pipeline';
 
 /** Connects one open capture to its sample file, the screen lock and the recorder's store. */
 export class RecordingSession {
@@ -29,7 +29,7 @@ export class RecordingSession {
     this.measurementId = measurement.id;
     this.capture = capture;
     this.blocks = new BlockRecorder(dependencies, measurement, levelOffsetDb);
-    this.pipeline = createSamplePipeline(clock, measurement, this.blocks);
+    this.pipeline = new SamplePipeline(clock, measurement, this.blocks);
 
     screenLock.setKeepAwake(!isBackgroundAudioEnabled);
     this.unsubscribeFromLifecycle = appLifecycle.subscribe((isInBackground) => {
@@ -51,7 +51,7 @@ export class RecordingSession {
   }
 
   setPaused(isPaused: boolean): void {
-    this.blocks.isPaused = isPaused;
+    this.pipeline.isPaused = isPaused;
     this.capture.showPaused(isPaused);
   }
 
@@ -70,9 +70,10 @@ export class RecordingSession {
   }
 
   private publishProgress(): void {
-    const { blocks, store } = this;
+    const { blocks, pipeline, store } = this;
     const { phase, live } = store.getState();
-    if (phase === 'countdown' && blocks.remainingDelayS === 0) store.setState({ phase: 'running' });
+    if (phase === 'countdown' && pipeline.remainingDelayS === 0)
+      store.setState({ phase: 'running' });
     if (this.dependencies.appLifecycle.isInBackground()) return;
 
     const publishedS = live?.spanS ?? 0;
@@ -82,7 +83,7 @@ export class RecordingSession {
     } else {
       store.setState({
         currentDb: blocks.currentDb,
-        countdownS: Math.ceil(blocks.remainingDelayS),
+        countdownS: Math.ceil(pipeline.remainingDelayS),
       });
     }
   }
