@@ -34,6 +34,11 @@ it.each([44100, 48000, 96000])('measures the whole of a 94 dB tone at %d Hz', as
   });
 });
 
+it('reads no click at the start of a low tone', async () => {
+  const { laeq = NaN, lmax } = await analyze(createTone(90, 31.5), 2);
+  expect(lmax).toBeCloseTo(laeq, 0);
+});
+
 it('finds a tone in noise', async () => {
   const { tonesHz } = await analyze(mixSignals(createNoise(50), createTone(60, 250)), 4);
   expect(tonesHz).toEqual([250]);
@@ -71,5 +76,5 @@ it('rejects a recording that is shorter than the pre-roll', async () => {
 });
 
 it('rejects a sample rate below 44.1 kHz', async () => {
-  await expect(analyze(createTone(60), 1, {}, 22050)).rejects.toThrow('at least 44100 Hz');
+  await expect(analyze(createTone(60), 1, {}, 22050)).rejects.toThrow('must be 44100 to 384000 Hz');
 });

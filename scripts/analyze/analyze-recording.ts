@@ -1,5 +1,5 @@
 import { findTones } from '@/core/assessment';
-import { createLevelMeter, PRE_ROLL_BLOCK_COUNT } from '@/core/dsp/level-meter';
+import { createLevelMeter } from '@/core/dsp/level-meter';
 import { BLOCK_DURATION_S } from '@/core/dsp/meter-block';
 import type { Weightings } from '@/core/format/level-symbols';
 import { coversWholeSpan, findRangeProblem, type TimeRange } from '@/core/levels';
@@ -9,8 +9,7 @@ import { computeResults, createSampleWriter, type SampleWriter } from '@/lib/sam
 import { createFakeClock } from '../../dev/stand-ins/fake-clock';
 import { createMemoryFileStore } from '../../dev/stand-ins/memory-file-store';
 import type { Recording } from './decode-wav';
-
-const PRE_ROLL_S = PRE_ROLL_BLOCK_COUNT * BLOCK_DURATION_S;
+import { createPreRoll, PRE_ROLL_S } from './pre-roll';
 
 export interface AnalysisSettings extends Weightings {
   /** Level = 10 lg(mean square) + fullScaleDb. */
@@ -41,8 +40,7 @@ function meterRecording(
     timeWeighting,
     onBlock: (block) => writer.append(encodeRecord(block, fullScaleDb)),
   });
-  // The reversed start settles the filters, so that the whole recording is measured.
-  meter.process(samples.slice(0, PRE_ROLL_S * sampleRate).reverse());
+  meter.process(createPreRoll({ sampleRate, samples }));
   meter.process(samples);
   writer.flush();
 }
