@@ -2,6 +2,7 @@ import type {
   CalibratorReading,
   DeviceSnapshot,
   Measurement,
+  MediaItem,
   Project,
   Results,
 } from '@/core/records';
@@ -92,6 +93,17 @@ export function buildMeasurement(overrides: Partial<Measurement> = {}): Measurem
     metadata: {},
     excludedRanges: [],
     results: buildResults(),
+    ...overrides,
+  };
+}
+
+export function buildMediaItem(overrides: Partial<MediaItem> = {}): MediaItem {
+  return {
+    id: 'media-1',
+    measurementId: 'measurement-1',
+    type: 'note',
+    tOffsetS: 20,
+    text: 'Second chiller started',
     ...overrides,
   };
 }
