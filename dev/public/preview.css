@@ -123,3 +123,8 @@ body > .dev-panel {
   border-radius: 8px;
   background: light-dark(#fce7ea, #3b121b);
 }
+
+/* A browser scrolls a hidden overflow to a field that is focused while its sheet slides in. */
+[aria-modal='true']:not([role]) > div {
+  overflow: clip !important;
+}

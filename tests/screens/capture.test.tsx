@@ -32,8 +32,12 @@ it('acceptance check 7: a photo at 10 s and a note at 20 s appear on the timelin
   await playAudio(services, 1);
   await pressStop();
 
-  expect(screen.getByRole('button', { name: /^Photo, 00:10, .*53\.79648, −1\.54785$/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Note, 00:20, Second chiller started/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Photo, 00:10, .*53\.79648, −1\.54785$/ }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Note, 00:20, Second chiller started/ }),
+  ).toBeOnTheScreen();
 });
 
 describe('Photo', () => {
@@ -94,7 +98,9 @@ describe('Photo', () => {
     await press('Photo');
     await unplugMicrophone(services);
     await press('Take photo');
-    expect(screen.getByRole('button', { name: /^Photo, 00:02, Added afterwards/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Photo, 00:02, Added afterwards/ }),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -5,9 +5,9 @@ import { listMediaItems } from '@/lib/media/media-items';
 import { getPhotoPath } from '@/lib/storage/paths';
 
 import { createImageBytes } from '../../dev/stand-ins';
-import { buildMediaItem, buildProject } from '../support/record-builders';
+import { buildMediaItem } from '../support/record-builders';
 import { fillField, press, renderApp } from '../support/render-app';
-import { setUpSamples } from '../support/synthetic-measurement';
+import { storeMeasurement } from '../support/synthetic-measurement';
 
 const RESULTS_PATH = '/measurements/measurement-1';
 const POSITION = { lat: 52.4821, lon: -1.8932, accuracyM: 3.2 };
@@ -19,13 +19,11 @@ function buildPhoto(id: string, tOffsetS: number): MediaItem {
 }
 
 /** Stores a 60 s measurement at 60 dB, with 80 dB from 25 s to 35 s. */
-async function storeMeasurement(items: MediaItem[] = [], overrides: Partial<Measurement> = {}) {
-  const { services, measurement } = setUpSamples(
+async function storeTimeline(items: MediaItem[] = [], overrides: Partial<Measurement> = {}) {
+  const { services, measurement } = await storeMeasurement(
     { spanS: 60, getLevelDb: (offsetS) => (offsetS >= 25 && offsetS < 35 ? 80 : 60) },
     overrides,
   );
-  await services.records.projects.save(buildProject());
-  await services.records.measurements.save(measurement);
   for (const item of items) {
     await services.records.getMediaItems(measurement.id).save(item);
     if (!item.fileName) continue;
@@ -39,7 +37,7 @@ async function storeMeasurement(items: MediaItem[] = [], overrides: Partial<Meas
 }
 
 async function renderResults(items?: MediaItem[], overrides?: Partial<Measurement>) {
-  const stored = await storeMeasurement(items, overrides);
+  const stored = await storeTimeline(items, overrides);
   return { ...stored, ...(await stored.openResults()) };
 }
 
@@ -103,7 +101,7 @@ describe('the timeline', () => {
   });
 
   it('reports an unreadable item and lists the others', async () => {
-    const { services, openResults } = await storeMeasurement([NOTE]);
+    const { services, openResults } = await storeTimeline([NOTE]);
     await services.keyValueStore.setItem('levelbook/mediaItem/measurement-1/damaged', '{');
     await openResults();
     expect(screen.getByText(/^1 photo, note or mark could not be read/)).toBeOnTheScreen();
@@ -111,7 +109,7 @@ describe('the timeline', () => {
   });
 
   it('shows a message in place of a missing photo', async () => {
-    const { services, openResults } = await storeMeasurement([buildPhoto('first', 10)]);
+    const { services, openResults } = await storeTimeline([buildPhoto('first', 10)]);
     services.dataFiles.remove(getPhotoPath('measurement-1', 'first.jpg'));
     await openResults();
     expect(screen.getByText('Photo missing')).toBeOnTheScreen();
@@ -155,7 +153,7 @@ describe('the photo view', () => {
   });
 
   it('has a not-found state for a deleted photo', async () => {
-    const { services } = await storeMeasurement();
+    const { services } = await storeTimeline();
     await renderApp({ services, initialUrl: `${RESULTS_PATH}/photos/first` });
     expect(screen.getByText('Photo not found')).toBeOnTheScreen();
   });
@@ -179,7 +177,7 @@ describe('the position card', () => {
   });
 
   it('shows the coordinates in a build without a map provider', async () => {
-    const { services, openResults } = await storeMeasurement([], { location: POSITION });
+    const { services, openResults } = await storeTimeline([], { location: POSITION });
     Object.assign(services, { PositionMap: undefined });
     await openResults();
     expect(screen.getByText('52.48210, −1.89320')).toBeOnTheScreen();

@@ -24,7 +24,13 @@ export function MarkNameChips({ marker, onSelect }: MarkNameChipsProps) {
             onPress={() => onSelect(name)}
             style={[styles.chip, isSelected && styles.selected]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'accent' : 'text'} numberOfLines={1}>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'accent' : 'text'}
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {name}
             </Text>
           </Touchable>
@@ -37,8 +43,8 @@ export function MarkNameChips({ marker, onSelect }: MarkNameChipsProps) {
 const useStyles = createThemedStyles((colors) => ({
   chip: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    flexBasis: '30%',
+    minWidth: 0,
     minHeight: sizes.field,
     flexDirection: 'row',
     alignItems: 'center',

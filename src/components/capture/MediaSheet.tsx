@@ -12,6 +12,7 @@ import { getErrorMessage } from '@/lib/errors';
 import {
   createMediaSchema,
   getMediaFormValues,
+  isOffsetEditable,
   type MediaFormValues,
 } from '@/lib/media/media-form';
 import type { MediaEdits } from '@/lib/media/media-items';
@@ -52,7 +53,9 @@ export function MediaSheet({
   const save = (edits: MediaEdits) => saving.mutate(edits, { onSuccess: onClose });
   const submit = handleSubmit(save);
   const kind = t(`capture.kinds.${type}`);
-  const title = t('capture.sheet.title', { kind, offset: formatElapsed(item.tOffsetS) });
+  const title = isOffsetEditable(item)
+    ? kind
+    : t('capture.sheet.title', { kind, offset: formatElapsed(item.tOffsetS) });
 
   return (
     <>

@@ -40,13 +40,14 @@ export function HistoryPlot({ size, geometry, cursor }: HistoryPlotProps) {
         {spans.map((span, index) => (
           <HistorySpan key={index} span={span} plot={plot} />
         ))}
-        {markers.map(({ id, x }) => (
+        {/* A marker without room for its icon gets a tick: dense lines would hide the trace. */}
+        {markers.map(({ id, x, iconX }) => (
           <Line
             key={id}
             x1={x}
             x2={x}
             y1={plot.top - 5}
-            y2={plot.bottom}
+            y2={iconX === undefined ? plot.top : plot.bottom}
             stroke={colors.textMuted}
             strokeOpacity={0.45}
           />

@@ -12,8 +12,8 @@ import { formatElapsed } from '@/core/format/durations';
 import type { SiteClock } from '@/core/format/times';
 import type { MediaItem } from '@/core/records';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
-import { describeMediaOrigin } from '@/lib/media/media-text';
 import { getMediaText } from '@/lib/media/media-form';
+import { describeMediaOrigin } from '@/lib/media/media-text';
 import { radii, sizes, spacing } from '@/theme';
 
 const THUMBNAIL_SIZE = 56;
@@ -90,7 +90,7 @@ function RowLayout({
         {badge}
         <Column isFlexible>
           <Row align="baseline" justify="space-between">
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
               {text ?? kind}
             </Text>
             <Text variant="caption" color="textMuted" style={styles.offset}>
@@ -126,11 +126,13 @@ const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.badge },
   body: {
     flex: 1,
+    minWidth: 0,
     minHeight: sizes.touchTarget + spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  title: { minWidth: 0 },
   offset: { flexShrink: 0 },
 });

@@ -68,6 +68,8 @@ export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
             ItemSeparatorComponent={Divider}
             ListHeaderComponent={isChartPinned ? null : <View style={styles.header}>{chart}</View>}
             ListEmptyComponent={<EmptyState title={t('capture.timeline.emptyTitle')} />}
+            // The default anchors the first visible row, which hides a row inserted above it.
+            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.gutter}
           />
         </Column>

@@ -9,6 +9,10 @@ import { capturePhoto, findPhotoUri, importPhoto, STORED_PHOTO_MAX_EDGE_PX } fro
 const STAMP = { measurementId: 'measurement-1', tOffsetS: 10 };
 const POSITION = { lat: 52.4821, lon: -1.8932, accuracyM: 4 };
 
+function waitForPendingWrites() {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
 /** The fix stays pending until deliverFix is called. */
 async function setUpCamera() {
   const services = createTestServices();
@@ -22,7 +26,7 @@ async function setUpCamera() {
     takePhoto: () => capturePhoto(services, STAMP, { takePhoto: async () => originalUri }),
     async deliverFix() {
       resolveFix(POSITION);
-      await services.clock.yieldToEventLoop();
+      await waitForPendingWrites();
     },
     readItems: async () => (await listMediaItems(services, STAMP.measurementId)).records,
   };
@@ -95,7 +99,7 @@ describe('importPhoto', () => {
     await services.records.measurements.save(buildMeasurement());
     services.documentPicker.document = { name: 'site.jpg', bytes: createImageBytes() };
     await importPhoto(services, STAMP);
-    await services.clock.yieldToEventLoop();
+    await waitForPendingWrites();
     const [photo] = (await listMediaItems(services, STAMP.measurementId)).records;
     expect(photo.location).toBeUndefined();
   });
