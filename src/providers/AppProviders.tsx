@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import memoize from 'lodash/memoize';
+import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -19,11 +20,14 @@ export interface AppProvidersProps {
   children: ReactNode;
 }
 
+// Android remounts the React tree when it recreates the activity; writes in progress continue.
+const getDependencies = memoize((services: AppProvidersProps['services']) =>
+  'records' in services ? services : createDependencies(services),
+);
+
 /** Everything above the router. */
 export function AppProviders({ services, children }: AppProvidersProps) {
-  const [dependencies] = useState(() =>
-    'records' in services ? services : createDependencies(services),
-  );
+  const dependencies = getDependencies(services);
   useLaunchTasks(dependencies);
 
   return (
@@ -32,7 +36,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
         <ThemeProvider>
           <DependenciesProvider value={dependencies}>
             <QueryProvider onMutationError={showErrorToast}>
-              <RecorderProvider onError={showErrorToast}>{children}</RecorderProvider>
+              <RecorderProvider>{children}</RecorderProvider>
             </QueryProvider>
           </DependenciesProvider>
         </ThemeProvider>

@@ -1,19 +1,22 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import memoize from 'lodash/memoize';
+import { createContext, type ReactNode, use, useEffect } from 'react';
 
+import type { Dependencies } from '@/lib/dependencies';
 import { Recorder } from '@/lib/recording/recorder';
+import { showErrorToast } from '@/lib/toast';
 
 import { useDependencies } from './DependenciesProvider';
 
 const RecorderContext = createContext<Recorder | undefined>(undefined);
 
-interface RecorderProviderProps {
-  onError(error: unknown): void;
-  children: ReactNode;
-}
+// A capture continues when Android recreates the activity and remounts the React tree. A second
+// Recorder would end its measurement as killed and could never release the input.
+const getRecorder = memoize(
+  (dependencies: Dependencies) => new Recorder(dependencies, showErrorToast),
+);
 
-export function RecorderProvider({ onError, children }: RecorderProviderProps) {
-  const dependencies = useDependencies();
-  const [recorder] = useState(() => new Recorder(dependencies, onError));
+export function RecorderProvider({ children }: { children: ReactNode }) {
+  const recorder = getRecorder(useDependencies());
 
   useEffect(() => void recorder.recover(), [recorder]);
 
