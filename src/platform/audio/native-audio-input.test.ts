@@ -159,6 +159,23 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(listener.onInterruption.mock.calls).toEqual([['audioError']]);
   });
 
+  it('reports an input that stops delivering without an event', async () => {
+    const { listener, startCapture } = setUp(os);
+    await startCapture();
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(listener.onInterruption.mock.calls).toEqual([['audioError']]);
+  });
+
+  it('continues when buffers arrive late', async () => {
+    const { fake, listener, startCapture } = setUp(os);
+    await startCapture();
+    for (let index = 0; index < 5; index++) {
+      await jest.advanceTimersByTimeAsync(9000);
+      fake.deliverBuffer(0.5);
+    }
+    expect(listener.onInterruption).not.toHaveBeenCalled();
+  });
+
   it('loses no buffer across its periodic input checks', async () => {
     const { fake, firstSamples, startCapture } = setUp(os);
     await startCapture();

@@ -9,6 +9,7 @@ import type {
 import type { AudioLibrary, LibraryRecorder } from './audio-library';
 import type { AudioSession } from './audio-session';
 import { findDevice, getBuiltInSource } from './input-devices';
+import { InputMonitor } from './input-monitor';
 import { type RecordingNotification, showRecordingNotification } from './recording-notification';
 
 // Two channels, because the library averages a two-channel interface when asked for one.
@@ -16,8 +17,6 @@ const CALLBACK_FORMAT = { sampleRate: 48000, channelCount: 2, bufferLength: 6000
 const MIN_HARDWARE_SAMPLE_RATE = 44100;
 const FIRST_BUFFER_TIMEOUT_MS = 3000;
 const LAST_BUFFER_TIMEOUT_MS = 500;
-// Counted in frames, because Android freezes timers in the background.
-const INPUT_CHECK_INTERVAL_FRAMES = 2 * CALLBACK_FORMAT.sampleRate;
 
 /** One run of the library's recorder, which cannot be restarted after stop(). */
 export class NativeCapture {
@@ -28,9 +27,7 @@ export class NativeCapture {
   private subscriptions: { remove(): void }[] = [];
   private releasePromise?: Promise<void>;
   private onNextBuffer?: () => void;
-  private pendingCheckCount = 0;
-  private heldBuffers: Float32Array[] = [];
-  private uncheckedFrameCount = 0;
+  private readonly monitor: InputMonitor;
 
   constructor(
     private readonly library: AudioLibrary,
@@ -38,7 +35,15 @@ export class NativeCapture {
     private readonly options: CaptureOptions,
     private readonly listener: CaptureListener,
     private readonly onReleased: () => void,
-  ) {}
+  ) {
+    this.monitor = new InputMonitor(library.manager, options.input, {
+      onSamples: (samples) => this.deliver(samples),
+      onInterruption: (cause) => {
+        // While starting, the route is still settling; open() confirms it afterwards.
+        if (this.state === 'running') void this.interrupt(cause);
+      },
+    });
+  }
 
   async start(): Promise<CaptureStartResult> {
     const result = await this.open().catch((error: unknown) => {
@@ -70,6 +75,7 @@ export class NativeCapture {
     if (this.state === 'closed' || current.isSilenced) return createFailure('audioError');
 
     this.state = 'running';
+    this.subscriptions.push(this.monitor.watchForStall());
     const capture = {
       sampleRate: CALLBACK_FORMAT.sampleRate,
       builtInSource: getBuiltInSource(os, current),
@@ -104,9 +110,8 @@ export class NativeCapture {
       }),
       manager.addSystemEventListener('routeChange', ({ reason }) => {
         // iOS continues on the built-in microphone straight after this event.
-        void (reason === 'OldDeviceUnavailable'
-          ? this.interrupt('disconnected')
-          : this.checkInput());
+        if (reason === 'OldDeviceUnavailable') void this.interrupt('disconnected');
+        else void this.monitor.checkInput();
       }),
     ];
     recorder.onError(({ message }) => {
@@ -122,15 +127,8 @@ export class NativeCapture {
   }
 
   private handleBuffer(samples: Float32Array): void {
-    if (this.pendingCheckCount > 0) {
-      if (this.state === 'running') this.heldBuffers.push(samples.slice());
-    } else {
-      this.deliver(samples);
-    }
+    if (this.state === 'running') this.monitor.handleBuffer(samples);
     this.onNextBuffer?.();
-
-    this.uncheckedFrameCount += samples.length;
-    if (this.uncheckedFrameCount >= INPUT_CHECK_INTERVAL_FRAMES) void this.checkInput();
   }
 
   private deliver(samples: Float32Array): void {
@@ -144,21 +142,6 @@ export class NativeCapture {
     }
   }
 
-  /** Holds buffers back until the system confirms that they come from the expected input. */
-  private async checkInput(): Promise<void> {
-    this.uncheckedFrameCount = 0;
-    this.pendingCheckCount += 1;
-    const info = await this.library.manager.getDevicesInfo().catch(() => undefined);
-    this.pendingCheckCount -= 1;
-    if (this.state !== 'running') return;
-
-    const current = info && findDevice(info.currentInputs, this.options.input);
-    if (!current) return this.interrupt(info ? 'inputChanged' : 'audioError');
-    if (current.isSilenced) return this.interrupt('silenced');
-    if (this.pendingCheckCount > 0) return;
-    for (const samples of this.heldBuffers.splice(0)) this.deliver(samples);
-  }
-
   private async interrupt(cause: AudioInterruptionCause): Promise<void> {
     const previousState = this.state;
     this.state = 'closed';
@@ -166,14 +149,9 @@ export class NativeCapture {
     // While starting, open() reports the failure and releases.
     if (previousState !== 'running') return;
 
-    const isUnplugged = cause === 'inputChanged' && !(await this.isInputAvailable());
+    const isUnplugged = cause === 'inputChanged' && !(await this.monitor.isInputAvailable());
     await this.release();
     this.listener.onInterruption(isUnplugged ? 'disconnected' : cause);
-  }
-
-  private async isInputAvailable(): Promise<boolean> {
-    const info = await this.library.manager.getDevicesInfo().catch(() => undefined);
-    return findDevice(info?.availableInputs ?? [], this.options.input) !== undefined;
   }
 
   /** Resolves false after timeoutMs, or when the capture closes first. */
