@@ -11,10 +11,18 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const colors = useColors();
+  const { lineHeight, ...font } = typography[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles.text,
+        font,
+        // iOS shrinks fitted text to 4 pt when its frame is rounded to less than a fixed line height.
+        !props.adjustsFontSizeToFit && { lineHeight },
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );
