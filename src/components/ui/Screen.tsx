@@ -10,6 +10,7 @@ import { createThemedStyles, useScheme } from '@/providers/ThemeProvider';
 import { sizes, spacing } from '@/theme';
 
 import { FieldScrollView } from './FieldScrollView';
+import { useIsSheetPresented } from './SheetProvider';
 
 /** Content that every Screen shows above its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -44,7 +45,9 @@ export function Screen({
   const banner = use(ScreenBannerContext);
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
-  const keyboardInset = Math.max(useKeyboardInset() - tabBarHeight, 0);
+  const windowKeyboardInset = useKeyboardInset();
+  // A sheet moves above the keyboard by itself; the screen behind it keeps its layout.
+  const keyboardInset = useIsSheetPresented() ? 0 : Math.max(windowKeyboardInset - tabBarHeight, 0);
 
   const bottomInset = tabBarHeight > 0 || keyboardInset > 0 ? 0 : insets.bottom;
   const bodyBottomInset = footer ? 0 : bottomInset;

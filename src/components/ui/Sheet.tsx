@@ -7,7 +7,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, ThemeProvider, useScheme } from '@/providers/ThemeProvider';
@@ -16,6 +16,7 @@ import { radii, sizes, spacing } from '@/theme';
 import { DiscardDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 
 export const IsInSheetContext = createContext(false);
@@ -33,14 +34,6 @@ interface SheetProps {
 /** A bottom sheet that fits its content and follows the keyboard. */
 export function Sheet({ isOpen, ...props }: SheetProps) {
   return isOpen ? <OpenSheet {...props} /> : null;
-}
-
-function SheetContainer({ children }: { children?: ReactNode }) {
-  return (
-    <View aria-modal style={[StyleSheet.absoluteFill, { pointerEvents: 'box-none' }]}>
-      {children}
-    </View>
-  );
 }
 
 function OpenSheet({ title, isDirty = false, onClose, children }: Omit<SheetProps, 'isOpen'>) {
@@ -75,14 +68,17 @@ function OpenSheet({ title, isDirty = false, onClose, children }: Omit<SheetProp
   );
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestCloseRef.current();
       return true;
     });
     return () => {
       subscription.remove();
+      // Unmounting alone leaves a sheet that has not been laid out yet on the screen for good.
+      modal?.dismiss();
       Keyboard.dismiss();
     };
   }, []);

@@ -24,6 +24,7 @@ export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl, type SegmentOption } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export { Skeleton, SkeletonCards } from './Skeleton';
 export { SwipeToDelete } from './SwipeToDelete';
 export { TaskProgress } from './TaskProgress';
