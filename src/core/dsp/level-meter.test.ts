@@ -146,6 +146,12 @@ describe('pre-roll', () => {
     expect(Math.abs(biasDb)).toBeLessThan(0.1);
   });
 
+  it.each(TIME_WEIGHTINGS)('ignores zeros at the start of the input under %s', (timeWeighting) => {
+    const [{ selected }] = measureSignal(createBurst(1000, -0.2, 1), 0.125, { timeWeighting });
+
+    expect(toRelativeDb(selected.min)).toBeCloseTo(0, 1);
+  });
+
   it('keeps the start-up transient out of the C peak', () => {
     const [block] = measureSignal(createTestTone(31.623), 0.125);
 

@@ -1,3 +1,4 @@
+import dropWhile from 'lodash/dropWhile';
 import mean from 'lodash/mean';
 
 import type { FreqWeighting, TimeWeighting } from '@/core/records/common';
@@ -35,8 +36,11 @@ export interface LevelMeter {
 
 /** Slow cannot rise in 0.5 s, so a detector starts from the pre-roll's mean and then replays it. */
 function settleDetector(detector: Detector, stepMeanSquares: number[]): void {
-  detector.seed(mean(stepMeanSquares));
-  detector.process(stepMeanSquares);
+  // An input can deliver zeros while it starts, which would make the minimum read low.
+  const soundSteps = dropWhile(stepMeanSquares, (meanSquare) => meanSquare === 0);
+  if (soundSteps.length === 0) return;
+  detector.seed(mean(soundSteps));
+  detector.process(soundSteps);
 }
 
 export function createLevelMeter(options: LevelMeterOptions): LevelMeter {
