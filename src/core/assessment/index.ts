@@ -4,7 +4,6 @@ export {
   type PeriodLevel,
   type PeriodLevels,
   type PeriodName,
-  PERIODS,
 } from './period-levels';
 export * from './limit';
 export * from './source-assessment';

@@ -14,7 +14,7 @@ export const PERIOD_NAMES = ['day', 'evening', 'night'] as const;
 export type PeriodName = (typeof PERIOD_NAMES)[number];
 
 /** Directive 2002/49/EC, Annex I. Hours are on the site's clock. */
-export const PERIODS = {
+const PERIODS = {
   day: { fromHour: 7, toHour: 19, weightHours: 12, penaltyDb: 0 },
   evening: { fromHour: 19, toHour: 23, weightHours: 4, penaltyDb: 5 },
   night: { fromHour: 23, toHour: 7, weightHours: 8, penaltyDb: 10 },

@@ -25,11 +25,6 @@ export function toTimeRange({ fromIndex, toIndex }: BlockRange): TimeRange {
   return { fromS: fromIndex * BLOCK_DURATION_S, toS: toIndex * BLOCK_DURATION_S };
 }
 
-/** Extends range outward to whole blocks and keeps its other properties. */
-export function alignRange<Range extends TimeRange>(range: Range): Range {
-  return { ...range, ...toTimeRange(toBlockRange(range)) };
-}
-
 /** Returns the blocks of ranges in ascending order, with overlapping and adjacent ranges joined. */
 export function mergeRanges(ranges: readonly TimeRange[]): BlockRange[] {
   const sortedRanges = ranges

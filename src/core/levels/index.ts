@@ -2,7 +2,6 @@ export { type BlockChunk, iterateBlockChunks } from './block-chunks';
 export { BlockUse } from './block-classifier';
 export { decodeEnergy, toEnergy, toLevelDb } from './decibels';
 export {
-  alignRange,
   coversWholeSpan,
   findRangeProblem,
   type RangeProblem,

@@ -7,7 +7,7 @@ export type SensitivityValues = Pick<
 
 const REFERENCE_PRESSURE_PA = 20e-6;
 
-export const PCB_378B02_NOMINAL_MV_PA = 50;
+const PCB_378B02_NOMINAL_MV_PA = 50;
 
 // The 485B39's name: format digit, serial number, then counts per volt of channels 1 and 2.
 const INTERFACE_NAME_PATTERN = /485B39\s*(\d)\d{6}(\d{7})(\d{7})/i;

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { deviceClassSchema, idSchema, timestampSchema } from './common';
 
-export const deviceKindSchema = z.enum(['builtin', 'usbClass2', 'class1Set', 'other']);
+const deviceKindSchema = z.enum(['builtin', 'usbClass2', 'class1Set', 'other']);
 export type DeviceKind = z.infer<typeof deviceKindSchema>;
 
 /** The operating system's signal path, which sets a built-in microphone's sensitivity. */
-export const builtInSourceSchema = z.enum([
+const builtInSourceSchema = z.enum([
   'iosMeasurement',
   'androidUnprocessed',
   'androidVoiceRecognition',

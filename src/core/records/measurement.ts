@@ -14,10 +14,9 @@ import {
 import { deviceSnapshotSchema } from './device';
 import { resultsSchema } from './results';
 
-export const measurementStateSchema = z.enum(['running', 'paused', 'stopped', 'interrupted']);
-export type MeasurementState = z.infer<typeof measurementStateSchema>;
+const measurementStateSchema = z.enum(['running', 'paused', 'stopped', 'interrupted']);
 
-export const interruptionCauseSchema = z.enum([
+const interruptionCauseSchema = z.enum([
   'disconnected',
   'inputChanged',
   'call',
@@ -37,7 +36,7 @@ export const excludedRangeSchema = z.object({
 export type ExcludedRange = z.infer<typeof excludedRangeSchema>;
 
 /** Stored in SI units whatever the display units are. */
-export const metadataSchema = z.object({
+const metadataSchema = z.object({
   operator: z.string().optional(),
   weather: z.string().optional(),
   windSpeedMps: z.number().optional(),

@@ -5,7 +5,7 @@ import { timestampSchema } from './common';
 /** A level in dB; undefined means no data. */
 const levelSchema = z.number().optional();
 
-export const bandLevelSchema = z.object({ centerHz: z.number(), leq: levelSchema });
+const bandLevelSchema = z.object({ centerHz: z.number(), leq: levelSchema });
 /** An unweighted third-octave Leq; centerHz is the nominal mid-band frequency. */
 export type BandLevel = z.infer<typeof bandLevelSchema>;
 

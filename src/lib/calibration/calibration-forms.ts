@@ -10,7 +10,7 @@ import {
 
 export const DEFAULT_FREQUENCY_HZ = 1000;
 
-export const CALIBRATOR_LEVEL_RANGE: DecimalRange = { min: 70, max: 140, unit: 'dB' };
+const CALIBRATOR_LEVEL_RANGE: DecimalRange = { min: 70, max: 140, unit: 'dB' };
 
 // Below 100 Hz a 125 ms block holds too few cycles to resolve ±0.1 dB.
 const FREQUENCY_RANGE: DecimalRange = { min: 100, max: 10000, unit: 'Hz', isInteger: true };

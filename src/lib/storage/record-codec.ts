@@ -15,11 +15,11 @@ export class UnreadableRecordError extends Error {
 }
 
 /** Validates before writing, so that the app never stores a record that it cannot read. */
-export function encodeRecord<T extends object>(record: T, schema: z.ZodType<T>): string {
+export function serializeRecord<T extends object>(record: T, schema: z.ZodType<T>): string {
   return JSON.stringify({ formatVersion: RECORD_FORMAT_VERSION, ...schema.parse(record) });
 }
 
-export function decodeRecord<T>(key: string, json: string, schema: z.ZodType<T>): T {
+export function parseRecord<T>(key: string, json: string, schema: z.ZodType<T>): T {
   try {
     const stored = JSON.parse(json) as { formatVersion?: unknown };
     if (stored.formatVersion !== RECORD_FORMAT_VERSION) {

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { KeyValueStore } from '@/services';
 
-import { decodeRecord, encodeRecord, RecordNotFoundError } from './record-codec';
+import { parseRecord, serializeRecord, RecordNotFoundError } from './record-codec';
 import type { WriteQueue } from './write-queue';
 
 // Bounds one native call and the parsing that follows it.
@@ -30,7 +30,7 @@ export class RecordCollection<T extends { id: string }> {
   async find(id: string): Promise<T | undefined> {
     const key = this.getKey(id);
     const json = await this.options.keyValueStore.getItem(key);
-    return json === null ? undefined : decodeRecord(key, json, this.options.schema);
+    return json === null ? undefined : parseRecord(key, json, this.options.schema);
   }
 
   /** Like find, but rejects with RecordNotFoundError for a missing record. */
@@ -66,7 +66,7 @@ export class RecordCollection<T extends { id: string }> {
       for (const [key, json] of entries) {
         if (json === null) continue;
         try {
-          result.records.push(decodeRecord(key, json, fieldSchema));
+          result.records.push(parseRecord(key, json, fieldSchema));
         } catch {
           result.unreadableIds.push(key.slice(keyPrefix.length));
         }
@@ -97,7 +97,7 @@ export class RecordCollection<T extends { id: string }> {
 
   private async write(record: T): Promise<T> {
     const { keyValueStore, schema, onChange } = this.options;
-    await keyValueStore.setItem(this.getKey(record.id), encodeRecord(record, schema));
+    await keyValueStore.setItem(this.getKey(record.id), serializeRecord(record, schema));
     onChange();
     return record;
   }

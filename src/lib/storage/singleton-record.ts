@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { KeyValueStore } from '@/services';
 
-import { decodeRecord, encodeRecord } from './record-codec';
+import { parseRecord, serializeRecord } from './record-codec';
 import type { WriteQueue } from './write-queue';
 
 export interface SingletonOptions<T> {
@@ -24,7 +24,7 @@ export class SingletonRecord<T extends object> {
     const json = await keyValueStore.getItem(key);
     if (json === null) return defaultValue;
     try {
-      return decodeRecord(key, json, schema);
+      return parseRecord(key, json, schema);
     } catch (error) {
       console.warn(error);
       return defaultValue;
@@ -35,7 +35,7 @@ export class SingletonRecord<T extends object> {
     const { keyValueStore, writeQueue, key, schema, onChange } = this.options;
     return writeQueue.enqueue(key, async () => {
       const record = change(await this.get());
-      await keyValueStore.setItem(key, encodeRecord(record, schema));
+      await keyValueStore.setItem(key, serializeRecord(record, schema));
       onChange();
       return record;
     });
