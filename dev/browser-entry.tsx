@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
 
+import { installPhoneRendering } from './browser/phone-rendering';
 import { createPreview } from './browser/preview';
 import { mountDevPanel } from './panel/mount-dev-panel';
 import { isWorkbenchWindow, mountWorkbench } from './panel/Workbench';
@@ -13,6 +14,7 @@ async function startApp(): Promise<void> {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
   const preview = await createPreview();
+  installPhoneRendering(preview.settingsStore);
   registerRootComponent(() => <AppRoot services={preview.services} />);
   mountDevPanel(preview);
   window.levelbook = preview;

@@ -24,6 +24,8 @@ export const previewSettingsSchema = z.object({
   appState: z.enum(['foreground', 'background']).default('foreground'),
   disk: z.enum(['normal', 'low', 'full']).default('normal'),
   recordReads: z.enum(['normal', 'pending', 'failing']).default('normal'),
+  /** The system text size, as a multiple of the default. */
+  fontScale: z.number().default(1),
   /** Stops the clock, and with it the audio, at this instant. Read at launch only. */
   frozenAt: z.string().optional(),
   /** Time skipped by Preview.advance, kept so that a reload does not set the clock back. */

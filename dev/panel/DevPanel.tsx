@@ -80,6 +80,9 @@ export function DevPanel({ preview }: { preview: Preview }) {
       {renderField('Disk', 'disk')}
       {renderField('Record reads', 'recordReads')}
 
+      <h2>Display</h2>
+      {renderField('Text size, ×', 'fontScale')}
+
       <h2>Permissions</h2>
       {renderField('Microphone', 'microphonePermission')}
       {renderField('Camera', 'cameraPermission')}

@@ -4,6 +4,7 @@ export const SCREEN_SIZES = {
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
   landscape: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
+  phoneLandscape: { width: 844, height: 390, insets: { top: 0, bottom: 21, left: 47, right: 47 } },
 };
 
 export type ScreenSizeName = keyof typeof SCREEN_SIZES;

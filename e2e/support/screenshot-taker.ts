@@ -1,8 +1,10 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { SCREEN_SIZES } from '../../dev/panel/screen-sizes';
+import { sizes } from '../../src/theme/metrics';
+import { findScreenFaults } from './screen-faults';
+import { getSelectedVariants, type Variant } from './variants';
 
 export const ARTIFACTS_DIRECTORY = path.resolve(__dirname, '../../artifacts');
 
@@ -17,26 +19,6 @@ const SYSTEM_BARS_STYLE = `
     font: 500 14px / env(safe-area-inset-top) Roboto, sans-serif }
   body:has(#root)::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; background: white;
     height: min(5px, env(safe-area-inset-bottom)); border-radius: 3px }`;
-
-const ALL_VARIANTS = (['light', 'dark'] as const).flatMap((colorScheme) =>
-  Object.entries(SCREEN_SIZES).map(([sizeName, size]) => ({
-    ...size,
-    colorScheme,
-    name: `${sizeName}-${colorScheme}`,
-  })),
-);
-type Variant = (typeof ALL_VARIANTS)[number];
-
-function getSelectedVariants(): Variant[] {
-  const names = process.env.VARIANTS?.split(',');
-  if (!names) return ALL_VARIANTS;
-  return names.map((name) => {
-    const variant = ALL_VARIANTS.find((candidate) => candidate.name === name);
-    if (variant) return variant;
-    const validNames = ALL_VARIANTS.map((candidate) => candidate.name).join(', ');
-    throw new RangeError(`VARIANTS entry (${name}) must be one of ${validNames}`);
-  });
-}
 
 /** Resolves after a whole frame has been rendered, however busy the machine is. */
 async function waitForFrames(page: Page): Promise<void> {
@@ -56,17 +38,22 @@ function getOverflowHeightPx(page: Page): Promise<number> {
   });
 }
 
-/** Saves the current screen as NAME.VARIANT.png, and unscrolled as NAME.full.png if it scrolls. */
+/**
+ * Saves the current screen as NAME.VARIANT.png, and unscrolled as NAME.full.png if it scrolls.
+ * Fails the test for each result of findScreenFaults.
+ */
 export type ScreenshotTaker = (name: string) => Promise<void>;
 
 export async function createScreenshotTaker(page: Page): Promise<ScreenshotTaker> {
   const session = await page.context().newCDPSession(page);
   const variants = getSelectedVariants();
 
-  async function applyVariant({ width, height, insets, colorScheme }: Variant): Promise<void> {
+  async function applyVariant(variant: Variant): Promise<void> {
+    const { width, height, insets, colorScheme, fontScale } = variant;
     // The app can miss a colour scheme change that arrives in the same frame as a resize.
     await page.emulateMedia({ colorScheme });
     await waitForFrames(page);
+    await page.evaluate((value) => window.levelbook?.configure({ fontScale: value }), fontScale);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     await waitForFrames(page);
@@ -82,10 +69,15 @@ export async function createScreenshotTaker(page: Page): Promise<ScreenshotTaker
   await applyVariant(baseVariant);
 
   return async (name) => {
+    const faults: string[] = [];
     for (const variant of variants) {
       await applyVariant(variant);
       await saveScreenshot(`${name}.${variant.name}`);
+      for (const fault of await page.evaluate(findScreenFaults, sizes.touchTarget)) {
+        faults.push(`${name}.${variant.name}: ${fault}`);
+      }
     }
+    expect.soft(faults).toEqual([]);
     await applyVariant(baseVariant);
     const overflowHeightPx = await getOverflowHeightPx(page);
     if (overflowHeightPx === 0) return;
