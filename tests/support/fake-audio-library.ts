@@ -36,6 +36,9 @@ export function createFakeAudioLibrary(os: Os) {
     isObservingInterruptions: false,
     shouldStartFail: false,
     isPermissionPermanentlyDenied: false,
+    recordingPermission: 'Undetermined',
+    notificationPermission: 'Undetermined',
+    permissionRequests: [] as string[],
     recorderCount: 0,
     notification: undefined as { paused?: boolean } | undefined,
     calls: [] as string[],
@@ -82,10 +85,17 @@ export function createFakeAudioLibrary(os: Os) {
     addSystemEventListener: addListener,
     observeAudioInterruptions: (isOn: boolean) => void (state.isObservingInterruptions = isOn),
     getDevicePreferredSampleRate: () => state.hardwareSampleRate,
-    checkRecordingPermissions: async () => 'Undetermined',
-    requestRecordingPermissions: async () =>
-      state.isPermissionPermanentlyDenied ? 'Denied' : 'Granted',
-    requestNotificationPermissions: async () => 'Denied',
+    checkRecordingPermissions: async () => state.recordingPermission,
+    async requestRecordingPermissions() {
+      state.permissionRequests.push('recording');
+      if (state.isPermissionPermanentlyDenied) return 'Denied';
+      return (state.recordingPermission = 'Granted');
+    },
+    checkNotificationPermissions: async () => state.notificationPermission,
+    async requestNotificationPermissions() {
+      state.permissionRequests.push('notification');
+      return (state.notificationPermission = 'Denied');
+    },
     setAudioSessionOptions(options: object) {
       state.calls.push('setAudioSessionOptions');
       state.sessionOptions = options;

@@ -16,6 +16,7 @@ export interface AudioLibrary {
   manager: Pick<
     typeof AudioManager,
     | 'addSystemEventListener'
+    | 'checkNotificationPermissions'
     | 'checkRecordingPermissions'
     | 'getDevicePreferredSampleRate'
     | 'getDevicesInfo'

@@ -298,6 +298,22 @@ describe('on android only', () => {
     expect(listener.onPauseRequest.mock.calls).toEqual([[false]]);
   });
 
+  it('requests only the microphone permission, and not again once it is granted', async () => {
+    const { fake, audioInput } = setUp('android');
+    await audioInput.requestPermission();
+    expect(await audioInput.requestPermission()).toBe('granted');
+    expect(fake.state.permissionRequests).toEqual(['recording']);
+  });
+
+  it('requests the notification permission for the first background capture only', async () => {
+    const { fake, startCapture } = setUp('android');
+    await startCapture({ backgroundNotification: NOTIFICATION });
+    fake.receiveCall();
+    await flushPromises();
+    expect((await startCapture({ backgroundNotification: NOTIFICATION })).status).toBe('started');
+    expect(fake.state.permissionRequests).toEqual(['notification']);
+  });
+
   it('reads a permanent denial from the result of the request', async () => {
     const { fake, audioInput } = setUp('android');
     fake.state.isPermissionPermanentlyDenied = true;

@@ -29,10 +29,10 @@ export function createNativeAudioInput(library: AudioLibrary): AudioInput {
   }
 
   async function requestPermission(): Promise<PermissionStatus> {
+    // A request pauses the Android activity even when it shows no dialog.
+    if ((await getPermission()) === 'granted') return 'granted';
     const status = PERMISSION_STATUSES[await manager.requestRecordingPermissions()];
     isLastRequestDenied = status === 'denied';
-    // Android shows the measuring notification only with this; recording works without it.
-    if (status === 'granted') await manager.requestNotificationPermissions();
     return status;
   }
 

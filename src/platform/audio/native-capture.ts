@@ -86,14 +86,14 @@ export class NativeCapture {
   }
 
   private async startRecorder(): Promise<void> {
-    const { manager, notifications, os } = this.library;
+    const { manager, os } = this.library;
     const { backgroundNotification, channelIndex } = this.options;
     const recorder = this.library.createRecorder();
     this.recorder = recorder;
 
     if (os === 'android' && backgroundNotification) {
       this.notification = await showRecordingNotification(
-        notifications,
+        this.library,
         backgroundNotification,
         (isPaused) => {
           // The button has paused the recorder natively, but the frame count is the clock.

@@ -9,10 +9,14 @@ export interface RecordingNotification {
 
 /** Starts Android's foreground service, which is only possible while the app is visible. */
 export async function showRecordingNotification(
-  notifications: AudioLibrary['notifications'],
+  { manager, notifications }: AudioLibrary,
   { title, text }: NonNullable<CaptureOptions['backgroundNotification']>,
   onPauseRequest: (isPaused: boolean) => void,
 ): Promise<RecordingNotification> {
+  // The service runs without this permission, but its notification is hidden.
+  if ((await manager.checkNotificationPermissions()) === 'Undetermined') {
+    await manager.requestNotificationPermissions();
+  }
   const show = (paused: boolean) => notifications.show({ title, contentText: text, paused });
   await show(false);
   const subscriptions = [
