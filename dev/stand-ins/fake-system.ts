@@ -1,7 +1,6 @@
 import type { Position } from '@/core/records';
 import type {
   AppLifecycle,
-  Haptics,
   LocationSource,
   NetworkStatus,
   Region,
@@ -62,11 +61,6 @@ export function createFakeScreenLock(): ScreenLock & { isKeptAwake: boolean } {
     },
   };
   return screenLock;
-}
-
-export function createFakeHaptics(): Haptics & { playedKinds: string[] } {
-  const playedKinds: string[] = [];
-  return { playedKinds, playFeedback: (kind) => void playedKinds.push(kind) };
 }
 
 export function createFakeSystemSettings(): SystemSettings & { openCount: number } {

@@ -3,7 +3,6 @@ import { createFakeAudioInput } from './fake-audio-input';
 import type { FakeClock } from './fake-clock';
 import {
   createFakeAppLifecycle,
-  createFakeHaptics,
   createFakeLocationSource,
   createFakeNetworkStatus,
   createFakeRegion,
@@ -35,7 +34,6 @@ export function createSimulatedPhone(
     appLifecycle: createFakeAppLifecycle(),
     networkStatus: createFakeNetworkStatus(),
     screenLock: createFakeScreenLock(),
-    haptics: createFakeHaptics(),
     systemSettings: createFakeSystemSettings(),
     region: createFakeRegion(),
   };

@@ -15,15 +15,7 @@ import { locationSource } from './location-source';
 import { createNetworkStatus } from './network-status';
 import { isMapAvailable, PositionMap } from './PositionMap';
 import { ReportPreview } from './ReportPreview';
-import {
-  appLifecycle,
-  clock,
-  haptics,
-  idGenerator,
-  region,
-  screenLock,
-  systemSettings,
-} from './system';
+import { appLifecycle, clock, idGenerator, region, screenLock, systemSettings } from './system';
 
 export function createNativeServices(): Services {
   return {
@@ -49,7 +41,6 @@ export function createNativeServices(): Services {
     appLifecycle,
     networkStatus: createNetworkStatus(),
     screenLock,
-    haptics,
     systemSettings,
     region,
     PositionMap: isMapAvailable ? PositionMap : undefined,

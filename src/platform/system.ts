@@ -1,5 +1,4 @@
 import { getRandomBytes } from 'expo-crypto';
-import * as ExpoHaptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
@@ -8,7 +7,6 @@ import { v4 as createUuid } from 'uuid';
 import type {
   AppLifecycle,
   Clock,
-  Haptics,
   IdGenerator,
   Region,
   ScreenLock,
@@ -45,16 +43,6 @@ export const screenLock: ScreenLock = {
     const setState = isKeptAwake ? activateKeepAwakeAsync : deactivateKeepAwake;
     setState(KEEP_AWAKE_TAG).catch(console.warn);
   },
-};
-
-const FEEDBACK_PLAYERS = {
-  selection: () => ExpoHaptics.selectionAsync(),
-  success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
-  error: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Error),
-};
-
-export const haptics: Haptics = {
-  playFeedback: (kind) => void FEEDBACK_PLAYERS[kind]().catch(console.warn),
 };
 
 export const systemSettings: SystemSettings = {

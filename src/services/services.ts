@@ -11,7 +11,6 @@ import type { LocationSource } from './location-source';
 import type {
   AppLifecycle,
   Clock,
-  Haptics,
   IdGenerator,
   NetworkStatus,
   Region,
@@ -40,7 +39,6 @@ export interface Services {
   appLifecycle: AppLifecycle;
   networkStatus: NetworkStatus;
   screenLock: ScreenLock;
-  haptics: Haptics;
   systemSettings: SystemSettings;
   region: Region;
   /** Fills its parent. Absent when the build has no map provider. */

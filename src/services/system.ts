@@ -26,11 +26,6 @@ export interface ScreenLock {
   setKeepAwake(isKeptAwake: boolean): void;
 }
 
-export interface Haptics {
-  /** Vibration reaches the microphone: never call this while a capture is open. */
-  playFeedback(kind: 'selection' | 'success' | 'error'): void;
-}
-
 export interface SystemSettings {
   openAppSettings(): Promise<void>;
 }
