@@ -41,12 +41,19 @@ const keyboardImports = [
     allowTypeImports: true,
     message: 'Use TextField inside a Screen or a Sheet, or use ConfirmDialog.',
   },
-  {
-    name: '@gorhom/bottom-sheet',
-    allowImportNames: ['BottomSheetModalProvider'],
-    message: 'Use Sheet, which sets the keyboard props.',
-  },
+  { name: '@gorhom/bottom-sheet', message: 'Use Sheet, which sets the keyboard props.' },
 ];
+
+// Node and Chromium have these, so no test would notice them.
+const propertiesMissingOnPhone = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { property: 'throwIfAborted' },
+].map((entry) => ({ ...entry, message: "React Native's runtime lacks it." }));
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'artifacts', 'test-results', 'android', 'ios']),
@@ -79,6 +86,11 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': ['error', { paths: [...restrictedImports, ...keyboardImports] }],
     },
+  },
+  {
+    files: ['app/**', 'src/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...propertiesMissingOnPhone] },
   },
   {
     files: ['src/core/**'],
