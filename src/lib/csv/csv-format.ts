@@ -9,6 +9,9 @@ export const BYTE_ORDER_MARK = '\uFEFF';
 
 // A spreadsheet evaluates a cell that starts like this, even when it is quoted.
 const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+// It also converts a quoted name such as "1.10", "007" or "3/4" to a number or a date.
+const NUMBER_PATTERN = /^[\s(.,]*\d[\d\s.,:/%()eE+-]*$/;
+const ESCAPED_TEXT_PATTERN = new RegExp(`${FORMULA_PATTERN.source}|${NUMBER_PATTERN.source}`);
 
 export interface CsvFormat {
   /** Returns a quoted cell that a spreadsheet shows as text. */
@@ -23,7 +26,7 @@ export function createCsvFormat(decimalSeparator: '.' | ','): CsvFormat {
   const delimiter = decimalSeparator === ',' ? ';' : ',';
   return {
     formatText: (text) =>
-      text && unparse([[text]], { quotes: true, escapeFormulae: FORMULA_PATTERN }),
+      text && unparse([[text]], { quotes: true, escapeFormulae: ESCAPED_TEXT_PATTERN }),
     formatNumber: (value, fractionDigitCount) =>
       value === undefined
         ? ''

@@ -71,9 +71,7 @@ function getMarkCells({ source, markers }: HistoryInput, { stepS, format }: Hist
     Math.min(Math.floor(tOffsetS / stepS), lastRowIndex),
   );
   return mapValues(markersByRow, (rowMarkers) =>
-    format.formatText(
-      rowMarkers.map(({ text }) => text || t('report.media.kinds.marker')).join(' | '),
-    ),
+    format.formatText(rowMarkers.map(({ text }) => text || t('capture.kinds.marker')).join(' | ')),
   );
 }
 

@@ -161,6 +161,19 @@ describe('the file', () => {
     expect(row).toMatchObject({ Measurement: `'${HOSTILE_TEXT}`, Marks: `'${HOSTILE_TEXT}` });
   });
 
+  it.each(['1.10', '007', '3/4', '1e5'])(
+    'keeps the name "%s" from becoming a number',
+    async (name) => {
+      const [row] = await shareRows([await saveMeasurement(services, { name })]);
+      expect(row.Measurement).toBe(`'${name}`);
+    },
+  );
+
+  it('leaves a name with a number and a word as it is', async () => {
+    const [row] = await shareRows([await saveMeasurement(services, { name: '14 Mill Lane' })]);
+    expect(row.Measurement).toBe('14 Mill Lane');
+  });
+
   it('uses semicolons and decimal commas where the region does', async () => {
     services.region.decimalSeparator = ',';
     expect(await shareText([await saveMeasurement(services)])).toContain(
