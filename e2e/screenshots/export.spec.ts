@@ -32,6 +32,8 @@ test('export with long text', async ({ app, takeScreenshots }) => {
 test('export of 20 measurements', async ({ app, takeScreenshots }) => {
   await app.open('/projects/demo-workplace/export', { demos: ['workplace'], tier: 'premium' });
   await takeScreenshots('export/20-measurements');
+  await app.pressButton(/^Operator missing/);
+  await takeScreenshots('export/missing-operator');
 });
 
 test('export in progress, then failed', async ({ app, page, takeScreenshots }) => {

@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import { useState } from 'react';
 
 import type { IntervalLengthMin } from '@/core/assessment';
-import { type ExportChoices, resolveTemplate } from '@/lib/export/export-choices';
+import { type ExportChoices, getInitialIds, resolveTemplate } from '@/lib/export/export-choices';
 import { findConcerns } from '@/lib/export/readiness';
 import type { ReportRequest } from '@/lib/report/build-report';
 import { useDependencies } from '@/providers/DependenciesProvider';
@@ -10,7 +10,7 @@ import { useDependencies } from '@/providers/DependenciesProvider';
 import { usePremiumGate } from './usePremiumGate';
 
 export interface InitialSelection {
-  /** Selects only this measurement; by default all are selected. */
+  /** Selects only this measurement and its residual; by default all are selected. */
   measurementId?: string;
   templateId?: string;
 }
@@ -23,7 +23,7 @@ export function useExportRequest(choices: ExportChoices, initial: InitialSelecti
   const [templateId, setTemplateId] = useState(initial.templateId);
   const [intervalLengthMin, setIntervalLengthMin] = useState<IntervalLengthMin>();
   const [selectedIds, setSelectedIds] = useState(() =>
-    initial.measurementId ? [initial.measurementId] : allIds,
+    getInitialIds(choices, initial.measurementId),
   );
 
   const request: ReportRequest = {

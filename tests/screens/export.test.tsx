@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Tier } from '@/core/records';
 
-import { press, renderApp, settleApp } from '../support/render-app';
+import { fillField, press, renderApp, settleApp } from '../support/render-app';
 import {
   getReportText,
   saveMeasurement,
@@ -111,6 +111,15 @@ describe('Export', () => {
     const { getPathname } = await openExport('premium', '?measurementId=measurement-2');
     await press(/^Operator missing/);
     expect(getPathname()).toBe('/measurements/measurement-2/edit');
+  });
+
+  it('saves one operator to every measurement that has none', async () => {
+    const { services } = await openExport();
+    await press(/^Operator missing/);
+    await fillField('Operator', 'Night team');
+    await press('Save');
+    const { records } = await services.records.measurements.list();
+    expect(records.map(({ metadata }) => metadata.operator)).toEqual(['Night team', 'Night team']);
   });
 
   it('offers a first measurement in an empty project', async () => {

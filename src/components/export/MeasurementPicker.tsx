@@ -35,9 +35,13 @@ export function MeasurementPicker({
   const { t } = useTranslation();
   const { measurements, hasMeasurementInProgress, unreadableMeasurementCount } = choices;
   const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
-  // The one measurement that Export was opened for stays in view wherever it is in the list.
-  const [pinnedId] = useState(selected.length === 1 ? selected[0].id : undefined);
-  const visible = measurements.filter(({ id }, index) => index < rowCount || id === pinnedId);
+  // The measurements that Export was opened for stay in view wherever they are in the list.
+  const [pinnedIds] = useState(
+    selected.length < measurements.length ? selected.map(({ id }) => id) : [],
+  );
+  const visible = measurements.filter(
+    ({ id }, index) => index < rowCount || pinnedIds.includes(id),
+  );
   const hiddenCount = measurements.length - visible.length;
   const isAllSelected = selected.length === measurements.length;
   const footnotes = compact([

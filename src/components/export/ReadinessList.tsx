@@ -16,6 +16,8 @@ import { formatQuantity } from '@/core/units';
 import { type Concern, type ConcernKind, MAX_WIND_SPEED_MPS } from '@/lib/export/readiness';
 import type { Tone } from '@/theme';
 
+import { ConditionForm } from './ConditionForm';
+
 const APPEARANCES: Record<ConcernKind, { icon: IconComponent; tone: Tone }> = {
   drift: { icon: Gauge, tone: 'danger' },
   overload: { icon: CircleAlert, tone: 'danger' },
@@ -43,6 +45,12 @@ export function ReadinessList({ concerns, units }: ReadinessListProps) {
   const { t } = useTranslation();
 
   const [openConcern, setOpenConcern] = useState<Concern>();
+  const [isDirty, setIsDirty] = useState(false);
+
+  function closeSheet(): void {
+    setOpenConcern(undefined);
+    setIsDirty(false);
+  }
 
   const getTitle = ({ kind }: Concern) =>
     t(`exporting.readiness.concerns.${kind}.title`, {
@@ -94,14 +102,22 @@ export function ReadinessList({ concerns, units }: ReadinessListProps) {
         )}
       </ListGroup>
       {openConcern && (
-        <Sheet isOpen title={getTitle(openConcern)} onClose={() => setOpenConcern(undefined)}>
+        <Sheet isOpen title={getTitle(openConcern)} isDirty={isDirty} onClose={closeSheet}>
+          {(openConcern.kind === 'operator' || openConcern.kind === 'weather') && (
+            <ConditionForm
+              name={openConcern.kind}
+              measurements={openConcern.measurements}
+              onDirtyChange={setIsDirty}
+              onDone={closeSheet}
+            />
+          )}
           <ListGroup>
             {openConcern.measurements.map((measurement) => (
               <ListRow
                 key={measurement.id}
                 title={measurement.name}
                 onPress={() => {
-                  setOpenConcern(undefined);
+                  closeSheet();
                   openRemedy(openConcern.kind, measurement);
                 }}
               />

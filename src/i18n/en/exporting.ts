@@ -38,6 +38,7 @@ export const exporting = {
     readyDetail: 'No drift, overload, strong wind or missing conditions',
     footnote: 'A reviewer may ask about these. You can share the report as it is.',
     measurementCount: '{{count}} measurements',
+    fillHint: 'Saved to all {{count}} measurements below. Tap one to enter its own.',
     concerns: {
       drift: { title: 'Calibration drift above {{driftLimit}} dB', action: 'Review' },
       overload: { title: 'Overload: levels are lower bounds', action: 'Review' },

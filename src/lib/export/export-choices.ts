@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 
 import {
@@ -48,6 +49,16 @@ export async function loadExportChoices(
     units: (await records.settings.get()).units,
     tier: await readCurrentTier(dependencies),
   };
+}
+
+/** Returns the ids of measurementId and its residual, or of every measurement without one. */
+export function getInitialIds(
+  { measurements }: Pick<ExportChoices, 'measurements'>,
+  measurementId: string | undefined,
+): string[] {
+  if (!measurementId) return measurements.map(({ id }) => id);
+  const measurement = measurements.find(({ id }) => id === measurementId);
+  return compact([measurementId, measurement?.sourceAssessment?.residualMeasurementId]);
 }
 
 /** Returns the chosen template, or the fullest built-in one that the tier allows. */

@@ -22,6 +22,12 @@ import type { MeasurementEdits } from './save-edits';
 
 const MAX_WEATHER_LENGTH = 200;
 
+export const TEXT_CONDITION_SCHEMAS = {
+  operator: createOptionalTextSchema(MAX_NAME_LENGTH),
+  weather: createOptionalTextSchema(MAX_WEATHER_LENGTH),
+};
+export type TextConditionName = keyof typeof TEXT_CONDITION_SCHEMAS;
+
 /** Parses a value typed in the display unit to SI. */
 function createQuantitySchema(
   name: QuantityFieldName,
@@ -45,8 +51,7 @@ export function createEditSchema({ metadata, spanS }: Measurement, units: UnitSy
   return z
     .object({
       name: nameFieldSchema,
-      operator: createOptionalTextSchema(MAX_NAME_LENGTH),
-      weather: createOptionalTextSchema(MAX_WEATHER_LENGTH),
+      ...TEXT_CONDITION_SCHEMAS,
       windSpeedMps: createQuantitySchema('windSpeedMps', metadata.windSpeedMps, units),
       temperatureC: createQuantitySchema('temperatureC', metadata.temperatureC, units),
       heightM: createQuantitySchema('heightM', metadata.heightM, units),
