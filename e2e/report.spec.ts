@@ -3,6 +3,9 @@ import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { listPdfImages, readPdfPages } from './support/pdf';
 
+// About twice a page that holds only its header, its footer and one note.
+const MIN_PAGE_CHARACTER_COUNT = 400;
+
 /** Returns the path of the PDF that Export shares for projectId with the default template. */
 async function shareFullReport(app: AppDriver, demo: DemoName, projectId: string): Promise<string> {
   await app.open(`/projects/${projectId}/export`, { demos: [demo], tier: 'premium' });
@@ -34,6 +37,12 @@ test('typed markup and non-Latin text are printed as text', async ({ app }) => {
   const text = readPdfPages(await shareFullReport(app, 'longText', 'demo-long-text')).join(' ');
   expect(text).toContain('<phase 2> & "west"');
   expect(text).toContain('東側の境界');
+});
+
+test('no page before the last is nearly empty', async ({ app }) => {
+  const pages = readPdfPages(await shareFullReport(app, 'depot', 'demo-depot'));
+  const characterCounts = pages.slice(0, -1).map((page) => page.length);
+  expect(Math.min(...characterCounts)).toBeGreaterThan(MIN_PAGE_CHARACTER_COUNT);
 });
 
 test('every page of 20 measurements is numbered and names the project', async ({ app }) => {

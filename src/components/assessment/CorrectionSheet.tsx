@@ -51,6 +51,7 @@ function CorrectionForm({
         label={t('assessment.correction.field')}
         hint={t('assessment.correction.hint')}
         unit={t('levels.decibelSymbol')}
+        autoFocus
         selectTextOnFocus
         onSubmitEditing={() => submitForm()}
       />

@@ -38,7 +38,7 @@ export function RatingCard({ measurement, assessment }: RatingCardProps) {
         <Metric label={t('assessment.source.steps.background')} value={background} />
         <Metric label={t('assessment.source.metrics.excess')} value={excess} color="accent" />
       </MetricGrid>
-      {assessment.working.isUpperBound && (
+      {assessment.hasUpperBound && (
         <Text variant="caption" color="warning">
           {t('assessment.source.upperBound')}
         </Text>

@@ -27,7 +27,9 @@ export function SourceSummaryRow({ measurement, assessment }: SourceSummaryRowPr
       icon={Scale}
       tone={assessment && (assessment.status === 'assessed' ? 'accent' : 'warning')}
       title={t('assessment.source.title')}
-      subtitle={assessment ? summarizeAssessment(assessment) : t('assessment.source.hint')}
+      subtitle={
+        assessment ? summarizeAssessment(assessment).join(' · ') : t('assessment.source.hint')
+      }
       isLocked={isLocked}
       onPress={isLocked ? () => runGated(EDIT_ACTION, openAssessment) : openAssessment}
     />

@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '@/components/ui';
-import { getLimitExcessDb, getLimitOutcome, type LimitOutcome } from '@/core/assessment';
-import { formatLevel } from '@/core/format/numbers';
+import type { LimitOutcome } from '@/core/assessment';
 import type { Measurement } from '@/core/records';
+import { getLimitVerdict } from '@/lib/assessment/limit-verdict';
 import type { Tone } from '@/theme';
 
 const OUTCOME_TONES: Record<LimitOutcome, Tone> = {
@@ -15,14 +13,8 @@ const OUTCOME_TONES: Record<LimitOutcome, Tone> = {
 };
 
 /** The margin between LAeq and the limit; renders nothing without either. */
-export function LimitPill({ measurement: { results, limitDb } }: { measurement: Measurement }) {
-  const { t } = useTranslation();
-  if (limitDb === undefined || results?.laeq === undefined) return null;
-  const excessDb = getLimitExcessDb(results.laeq, limitDb);
-  const outcome = getLimitOutcome(excessDb, results.isLowerBound);
-  const label = t(`results.limit.${outcome}`, {
-    margin: formatLevel(Math.abs(excessDb)),
-    limit: formatLevel(limitDb),
-  });
-  return <Pill tone={OUTCOME_TONES[outcome]} isUppercase={false} label={label} />;
+export function LimitPill({ measurement }: { measurement: Measurement }) {
+  const verdict = getLimitVerdict(measurement);
+  if (!verdict) return null;
+  return <Pill tone={OUTCOME_TONES[verdict.outcome]} isUppercase={false} label={verdict.text} />;
 }

@@ -10,6 +10,9 @@ export interface AssessedSource {
   characterCorrectionDb: number | undefined;
   working: SourceAssessment;
   isIndicative: boolean;
+  isTotalLowerBound: boolean;
+  /** False for an uncorrected total that overloaded, which sets no upper bound. */
+  hasUpperBound: boolean;
   /** True when either level is a lower bound. */
   isOverloaded: boolean;
 }
@@ -32,6 +35,8 @@ export async function loadSourceAssessment(
   if (totalDb === undefined || residualDb === undefined) return { status: 'noData', residual };
 
   const residualL90Db = residual.results?.l90;
+  const working = assessSource({ totalDb, residualDb, residualL90Db, characterCorrectionDb });
+  const isTotalLowerBound = measurement.results?.isLowerBound === true;
   const pair = [measurement, residual];
   return {
     status: 'assessed',
@@ -39,8 +44,10 @@ export async function loadSourceAssessment(
     totalDb,
     residualDb,
     characterCorrectionDb,
-    working: assessSource({ totalDb, residualDb, residualL90Db, characterCorrectionDb }),
+    working,
     isIndicative: pair.some(({ deviceClass }) => deviceClass === 'indicative'),
+    isTotalLowerBound,
+    hasUpperBound: working.isUpperBound && !isTotalLowerBound,
     isOverloaded: pair.some(({ results }) => results?.isLowerBound),
   };
 }

@@ -31,29 +31,37 @@ export interface WorkingStep {
   isResult?: boolean;
 }
 
-/** Returns each step's value as printed, with ≤ on an upper bound. */
+/** Returns each step's value as printed, with ≥ on an overloaded level and ≤ on an upper bound. */
 export function formatAssessmentValues(assessment: AssessedSource) {
-  const { differenceDb, specificDb, isUpperBound, ratingDb, excessDb } = assessment.working;
-  const bound = isUpperBound ? '≤' : '';
+  const { differenceDb, specificDb, ratingDb, excessDb } = assessment.working;
+  const { totalDb, residualDb, isTotalLowerBound, hasUpperBound, residual } = assessment;
+  const bound = hasUpperBound ? '≤' : '';
   return {
-    total: formatLevel(assessment.totalDb),
-    residual: formatLevel(assessment.residualDb),
+    total: formatLevel(totalDb, isTotalLowerBound),
+    residual: formatLevel(residualDb, residual.results?.isLowerBound),
     difference: formatAgainstTolerance(differenceDb, MIN_CORRECTABLE_DIFFERENCE_DB),
     specific: bound + formatLevel(specificDb),
     character: formatLevelDifference(assessment.characterCorrectionDb ?? 0),
     rating: bound + formatLevel(ratingDb),
-    background: formatLevel(assessment.residual.results?.l90),
+    background: formatLevel(residual.results?.l90, residual.results?.isLowerBound),
     excess: excessDb === undefined ? NO_DATA_TEXT : bound + formatLevelDifference(excessDb),
   };
 }
 
 export function getWorkingSteps(assessment: AssessedSource): WorkingStep[] {
   const values = formatAssessmentValues(assessment);
-  const { total, residual, background } = values;
+  const [total, residual, background] = [
+    assessment.totalDb,
+    assessment.residualDb,
+    assessment.residual.results?.l90,
+  ].map((levelDb) => formatLevel(levelDb));
   const { specificDb, ratingDb, isUpperBound } = assessment.working;
   const correctionDb = assessment.characterCorrectionDb ?? 0;
   const correction = `${correctionDb < 0 ? '−' : '+'} ${formatLevel(Math.abs(correctionDb))}`;
   const correctionOrigin = correctionDb === 0 ? 'noCorrection' : 'characterEntered';
+  const uncorrected = t(
+    `assessment.source.${assessment.hasUpperBound ? 'bounded' : 'uncorrected'}`,
+  );
   const subtraction = [
     '10 lg(10',
     { exponent: `${total}/10` },
@@ -65,7 +73,7 @@ export function getWorkingSteps(assessment: AssessedSource): WorkingStep[] {
     { key: 'total', subscript: 'Aeq', working: [t('assessment.source.thisMeasurement')] },
     { key: 'residual', subscript: 'Aeq', working: [assessment.residual.name] },
     { key: 'difference', working: [`${total} − ${residual}`] },
-    { key: 'specific', working: isUpperBound ? [t('assessment.source.uncorrected')] : subtraction },
+    { key: 'specific', working: isUpperBound ? [uncorrected] : subtraction },
     { key: 'character', working: [t(`assessment.source.${correctionOrigin}`)] },
     { key: 'rating', working: [`${formatLevel(specificDb)} ${correction}`], isResult: true },
     { key: 'background', subscript: '90', working: [t('assessment.source.backgroundSource')] },
@@ -99,15 +107,16 @@ export function describeResidual(residual: QualifiedMeasurement): string {
   return [formatMeasurementPeriod(residual.measurement), ...titles].join(' · ');
 }
 
-/** Returns the outcome in one line. */
-export function summarizeAssessment(assessment: SourceAssessmentResult): string {
+/** Returns the outcome as a few short phrases. */
+export function summarizeAssessment(assessment: SourceAssessmentResult): string[] {
   if (assessment.status !== 'assessed') {
-    return t(`assessment.source.summaryProblems.${assessment.status}`);
+    return [t(`assessment.source.summaryProblems.${assessment.status}`)];
   }
   const { rating, excess } = formatAssessmentValues(assessment);
   return compact([
-    t('assessment.source.summary', { rating, excess }),
+    t('assessment.source.summaryRating', { rating }),
+    t('assessment.source.summaryExcess', { excess }),
     assessment.isIndicative && t('levels.deviceClass.indicative'),
     assessment.isOverloaded && t('assessment.source.summaryUnreliable'),
-  ]).join(' · ');
+  ]);
 }

@@ -130,7 +130,7 @@ describe('sections', () => {
 
   it('labels the selected weighting with its own symbols', async () => {
     const measurement = await saveMeasurement(services, { freqWeighting: 'C', timeWeighting: 'S' });
-    expect(await getText(measurement)).toContain('LCeq 67.0 · LCSmax 67.0 · LCSmin 67.0');
+    expect(await getText(measurement)).toContain('LCeq 67.0 dB · LCSmax 67.0 dB · LCSmin 67.0 dB');
   });
 
   it('names a prominent tone', async () => {

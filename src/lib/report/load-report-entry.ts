@@ -8,9 +8,9 @@ import { chooseIntervalLength, hasSeveralIntervals } from '@/lib/assessment/inte
 import { hasPeriodLevels } from '@/lib/assessment/period-table';
 import { loadSourceAssessment } from '@/lib/assessment/source-assessment';
 import type { Dependencies } from '@/lib/dependencies';
+import { isActionAllowed } from '@/lib/entitlement/limits';
 import { listMediaItems } from '@/lib/media/media-items';
 import { findPhotoUri } from '@/lib/media/photos';
-import { isActionAllowed } from '@/lib/entitlement/limits';
 import type { TaskOptions } from '@/lib/run-in-slices';
 import { computeIntervals, computePeriodLevels, openSampleSource } from '@/lib/samples';
 

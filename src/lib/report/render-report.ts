@@ -3,7 +3,7 @@ import takeWhile from 'lodash/takeWhile';
 import truncate from 'lodash/truncate';
 
 import type { Steps } from '@/core/levels/steps';
-import type { SectionKey } from '@/core/records';
+import type { Project, SectionKey } from '@/core/records';
 import { t } from '@/i18n';
 
 import { renderTypedText } from './markup/blocks';
@@ -31,15 +31,8 @@ const MAX_RUNNING_NAME_LENGTH = 48;
 
 /** When these come first, they stay on the heading's page and precede the findings. */
 const LEADING_SECTION_KEYS: SectionKey[] = ['summary', 'chart', 'map'];
-/** With one of these and a cover, each measurement starts a page. */
+/** With one of these and a cover, a measurement fills most of a page or more. */
 const LARGE_SECTION_KEYS: SectionKey[] = ['bands', 'intervals', 'photos'];
-
-/** Starts a new page under the header, and runs over as many pages as it needs. */
-interface Sheet {
-  content: Content;
-  /** Replaces the report's title in the header. */
-  label?: string;
-}
 
 /** Sections printed once for the whole report. */
 const REPORT_SECTIONS: Partial<Record<SectionKey, (report: ReportData) => Content>> = {
@@ -62,6 +55,10 @@ const MEASUREMENT_SECTIONS: Partial<
   notes: renderNotes,
 };
 
+function getRunningName({ name }: Project): string {
+  return truncate(name, { length: MAX_RUNNING_NAME_LENGTH });
+}
+
 function hasCover({ sectionKeys }: ReportData): boolean {
   return sectionKeys.includes('cover');
 }
@@ -71,63 +68,55 @@ function renderMeasurement(entry: ReportEntry, report: ReportData): Html {
   const renderSections = (sectionKeys: SectionKey[]) =>
     sectionKeys.map((key) => MEASUREMENT_SECTIONS[key]?.(entry, report));
   const leadingKeys = takeWhile(keys, (key) => LEADING_SECTION_KEYS.includes(key));
-  return html`<article>
+  // A measurement without these fits one page and is kept on it. A longer one follows the one
+  // before, since starting a new page would leave the last page of each nearly empty.
+  const isLong = Boolean(entry.mediaItems.length || entry.intervals || entry.sourceAssessment);
+  return html`<article class="${!isLong && report.entries.length > 1 && 'unbroken'}">
     <div class="unbroken">${renderMeasurementHeading(entry)}${renderSections(leadingKeys)}</div>
     ${renderExclusions(entry)} ${renderLimit(entry)} ${renderSourceAssessment(entry)}
     ${renderSections(keys.slice(leadingKeys.length))}
   </article>`;
 }
 
-function renderSheet({ content, label }: Sheet, report: ReportData): Html {
-  const { project, headerText, logoDataUri, hasAppFooter } = report;
-  const projectName = renderTypedText(truncate(project.name, { length: MAX_RUNNING_NAME_LENGTH }));
-  const hasLetterhead = Boolean(headerText || logoDataUri);
-  return html`<div class="sheet">
-    <div class="frame">
-      <header>
-        <div class="letterhead">
-          ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
-          <strong>${hasLetterhead ? renderTypedText(headerText) : projectName}</strong>
-          <span class="muted"
-            >${hasLetterhead && [projectName, ' · ']}${label ?? t('report.title')}</span
-          >
-        </div>
-      </header>
-      <main>${content}</main>
-      ${hasAppFooter && html`<footer><p>${t('report.appFooter')}</p></footer>`}
-    </div>
+function renderLetterhead({ project, headerText, logoDataUri }: ReportData): Html {
+  const projectName = renderTypedText(getRunningName(project));
+  const isBranded = Boolean(headerText || logoDataUri);
+  return html`<div class="letterhead">
+    ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
+    <strong>${isBranded ? renderTypedText(headerText) : projectName}</strong>
+    <span class="muted">${isBranded && [projectName, ' · ']}${t('report.title')}</span>
   </div>`;
 }
 
 /** measurements holds the markup of each of report.entries. */
-function arrangeSheets(report: ReportData, measurements: Html[]): Sheet[] {
-  const { sectionKeys, entries } = report;
+function arrangeContent(report: ReportData, measurements: Html[]): Content {
+  const { sectionKeys } = report;
   const renderSections = (keys: SectionKey[]) => keys.map((key) => REPORT_SECTIONS[key]?.(report));
   // A report section goes before the measurements unless a measurement section precedes it.
   const frontKeys = takeWhile(sectionKeys, (key) => key in REPORT_SECTIONS);
   const front = [frontKeys[0] !== 'cover' && renderTitle(report), renderSections(frontKeys)];
   const back = renderSections(sectionKeys.slice(frontKeys.length));
+  if (!hasCover(report)) return [front, measurements, back];
 
-  if (!hasCover(report)) return [{ content: [front, measurements, back] }];
-  if (intersection(sectionKeys, LARGE_SECTION_KEYS).length === 0) {
-    return [{ content: front }, { content: [measurements, back, renderMethod()] }];
-  }
-  const measurementSheets = entries.map(({ number }, index) => ({
-    content: measurements[index],
-    label: t('report.measurementNumbers', { count: 1, numbers: number }),
-  }));
-  return [{ content: front }, ...measurementSheets, { content: [back, renderMethod()] }];
+  const pageStart = html`<div class="page-start">${renderLetterhead(report)}</div>`;
+  const isLarge = intersection(sectionKeys, LARGE_SECTION_KEYS).length > 0;
+  return [
+    html`<div class="${frontKeys[0] === 'cover' && 'first-page'}">${front}</div>`,
+    measurements.map((measurement, index) => [(isLarge || index === 0) && pageStart, measurement]),
+    back,
+    renderMethod(),
+  ];
 }
 
 /** Returns a self-contained HTML document that needs no script and no network. */
 export function* renderReport(report: ReportData): Steps<string> {
-  const { project, entries, layout, issuedDate } = report;
+  const { project, entries, layout, issuedDate, hasAppFooter } = report;
   const measurements: Html[] = [];
   for (const entry of entries) {
     measurements.push(renderMeasurement(entry, report));
     yield measurements.length / entries.length;
   }
-  const title = `${truncate(project.name, { length: MAX_RUNNING_NAME_LENGTH })} · ${t('report.title')}`;
+  const title = `${getRunningName(project)} · ${t('report.title')}`;
   return toMarkup(
     html`<!doctype html>
       <html lang="en">
@@ -139,7 +128,13 @@ export function* renderReport(report: ReportData): Steps<string> {
           ${renderStyles(layout, `${title} · ${issuedDate}`)}
         </head>
         <body>
-          ${arrangeSheets(report, measurements).map((sheet) => renderSheet(sheet, report))}
+          <div class="sheet">
+            <div class="frame">
+              <header>${renderLetterhead(report)}</header>
+              <main>${arrangeContent(report, measurements)}</main>
+              ${hasAppFooter && html`<footer><p>${t('report.appFooter')}</p></footer>`}
+            </div>
+          </div>
         </body>
       </html>`,
   );

@@ -33,6 +33,11 @@ describe('the limit', () => {
     expect(await getText(await saveMeasurement(services, { limitDb }))).toContain(expectedText);
   });
 
+  it('is answered in the table of all measurements', async () => {
+    const text = await getText(await saveMeasurement(services, { limitDb: 55 }));
+    expect(text).toContain('North façade 5.0 dB over the 55.0 dB limit 21:55');
+  });
+
   it('is not declared met by a lower bound', async () => {
     const measurement = await saveMeasurement(
       services,
@@ -50,12 +55,18 @@ describe('intervals', () => {
     expect(text).toMatch(/21:55–22:00 50\.0 .* 22:00–22:05 Over limit 70\.0/);
   });
 
+  it('over the limit are counted in the heading', async () => {
+    const samples = { spanS: 600, getLevelDb: (offsetS: number) => (offsetS < 300 ? 40 : 57) };
+    const text = await getText(await saveMeasurement(services, { limitDb: 55 }, samples));
+    expect(text).toContain('Intervals of 5 min, dB 1 of 2 over the 55.0 dB limit');
+  });
+
   it('are left out of a short measurement by default', async () => {
-    expect(await getText(await saveMeasurement(services))).not.toContain('intervals, dB');
+    expect(await getText(await saveMeasurement(services))).not.toContain('Intervals of');
   });
 
   it('have the length that the user chose', async () => {
-    expect(await getText(await saveMeasurement(services), 1)).toContain('1 min intervals, dB');
+    expect(await getText(await saveMeasurement(services), 1)).toContain('Intervals of 1 min, dB');
   });
 
   it('repeat their headings every 20 rows of a long table', async () => {
@@ -91,6 +102,15 @@ describe('the source assessment', () => {
   it('prints an upper bound for 52 dB over 50 dB', async () => {
     await saveResidual();
     expect(await getText(await saveTotal(52))).toContain('so an upper bound ≤52.0');
+  });
+
+  it('claims no upper bound from an overloaded total', async () => {
+    await saveResidual();
+    const sourceAssessment = { residualMeasurementId: 'residual' };
+    const samples = { getLevelDb: () => 52, getState: () => 'overload' as const };
+    const text = await getText(await saveMeasurement(services, { sourceAssessment }, samples));
+    expect(text).toContain('This measurement ≥52.0');
+    expect(text).not.toMatch(/≤|upper bound/);
   });
 
   it('stays in the report after a lapse', async () => {

@@ -27,6 +27,11 @@ export function renderSection(title: Content, body: Content, canBreak = false): 
   </section>`;
 }
 
+/** Lighter text after a section's title. */
+export function renderScope(text: string): Html {
+  return html` <span class="scope">${text}</span>`;
+}
+
 export function isLongTable(rowCount: number): boolean {
   return rowCount > MAX_UNBROKEN_ROW_COUNT;
 }

@@ -6,14 +6,18 @@ import { colors } from './paper-colors';
 
 const FONT_FAMILY = "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
 
+// More than the tallest letterhead, and too little for a letterhead and a measurement's heading.
+const FIRST_PAGE_ALLOWANCE_PT = 56;
+
 // WebKit, which prints on iOS, honours break-inside on blocks but not on table rows, and ignores
 // break-after. So a row is a flex block, and a heading reserves the space of the rows below it.
-// Only Chromium repeats a table's header and footer on each page, so iOS gets plain blocks.
+// Only Chromium repeats a table's header and footer on each page, so iOS gets plain blocks, and a
+// .page-start with the letterhead before a measurement.
 const PAGINATION_CSS = `
-.sheet + .sheet { break-before: page; }
+.page-start { break-before: page; }
 .unbroken, header, footer, thead, tr, dl, h3, .notice, .remark { break-inside: avoid; }
 .breakable > h3::after { content: ''; display: block; height: 96px; margin-bottom: -96px; }
-article:not(:only-of-type) { break-inside: avoid; }
+article > .unbroken:first-child:not(:has(section)) { break-after: avoid; }
 table, thead, tbody { display: block; }
 tr { display: flex; }
 @supports not (-webkit-touch-callout: none) {
@@ -21,6 +25,7 @@ tr { display: flex; }
   header, thead { display: table-header-group; }
   main, tbody { display: table-row-group; }
   footer { display: table-footer-group; }
+  .page-start { display: none; }
 }
 `;
 
@@ -46,7 +51,6 @@ sup { font-size: 0.76em; line-height: 0; }
 `;
 
 const BLOCK_CSS = `
-
 tr, dl { border-bottom: 1px solid ${colors.border}; }
 thead tr { border-bottom-color: ${colors.textMuted}; align-items: flex-end; }
 th, td { display: block; min-width: 0; padding: 4px 0; }
@@ -76,9 +80,9 @@ dl + table { margin-top: 6px; }
 
 const PART_CSS = `
 .letterhead { display: flex; align-items: center; padding-bottom: 8px; border-bottom: 1.5px solid; }
-header img { display: block; max-height: 40px; max-width: 150px; margin-right: 12px; }
-header strong { flex: 1; }
-header .muted { max-width: 50%; padding-left: 16px; text-align: right; }
+.letterhead img { display: block; max-height: 40px; max-width: 150px; margin-right: 12px; }
+.letterhead strong { flex: 1; }
+.letterhead .muted { max-width: 50%; padding-left: 16px; text-align: right; }
 .title { padding: 18px 0 10px; }
 .kicker { margin-bottom: 4px; font-size: 10.5px; font-weight: 600; letter-spacing: 0.08em;
   text-transform: uppercase; color: ${colors.textMuted}; }
@@ -94,7 +98,7 @@ article { padding-top: 16px; counter-increment: measurement; counter-reset: sect
 article h3 { counter-increment: section; }
 article h3::before { content: counter(measurement) '.' counter(section); margin-right: 8px;
   color: ${colors.accent}; }
-article + article { padding-top: 28px; }
+article + article, article + section { padding-top: 28px; }
 .heading { display: flex; align-items: center; justify-content: space-between; }
 h2 .number { margin-right: 6px; color: ${colors.accent}; }
 .period { margin: 2px 0 8px; font-size: 11px; color: ${colors.textMuted}; }
@@ -102,6 +106,7 @@ section.summary, section.position { padding-top: 6px; }
 .levels { display: flex; padding: 9px 14px 7px; border-radius: 8px; background: ${colors.fill}; }
 .levels > div { flex: 1; white-space: nowrap; }
 .levels .symbol { display: block; font-weight: 600; color: ${colors.textMuted}; }
+.levels .unit { font-size: 10px; color: ${colors.textMuted}; }
 .levels strong { font-size: 19px; }
 .levels > div:first-child strong { color: ${colors.accent}; }
 svg.chart { display: block; width: 100%; font-size: 10px; }
@@ -128,7 +133,10 @@ footer p { padding-top: 14px; font-size: 10px; text-align: center; color: ${colo
 function getPageCss({ widthPt, heightPt, marginsPt }: PageLayout, footerText: string): string {
   const margins = `${marginsPt.top}pt ${marginsPt.right}pt ${marginsPt.bottom}pt ${marginsPt.left}pt`;
   const marginBoxStyle = `font: 9px ${FONT_FAMILY}; color: ${colors.textMuted};`;
+  // A forced break after .first-page would leave a page nearly empty when it runs over.
+  const firstPageHeightPt = heightPt - marginsPt.top - marginsPt.bottom - FIRST_PAGE_ALLOWANCE_PT;
   return `
+.first-page { min-height: ${firstPageHeightPt}pt; }
 @page { size: ${widthPt}pt ${heightPt}pt; margin: ${margins};
   @bottom-left { content: ${quoteCssString(footerText)}; ${marginBoxStyle} }
   @bottom-right { content: ${quoteCssString(`${t('report.page')} `)} counter(page) ' / ' counter(pages);

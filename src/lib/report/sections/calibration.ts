@@ -12,6 +12,7 @@ import {
   type Column,
   renderFacts,
   renderRemark,
+  renderScope,
   renderSection,
   renderTable,
   renderTypedText,
@@ -130,7 +131,7 @@ export function renderCalibration({ entries }: ReportData): Content {
   return Object.values(groupBy(entries, getInstrumentKey)).map((group) => {
     const numbers = formatNumberRanges(group.map(({ number }) => number));
     const scope = t('report.measurementNumbers', { count: group.length, numbers });
-    const title = html`${t('report.calibration.title')} <span class="scope">${scope}</span>`;
+    const title = [t('report.calibration.title'), entries.length > 1 && renderScope(scope)];
     return renderSection(title, renderInstrument(group[0]));
   });
 }

@@ -3,10 +3,14 @@ import chunk from 'lodash/chunk';
 import type { Interval, PeriodLevels } from '@/core/assessment';
 import { formatDuration } from '@/core/format/durations';
 import { t } from '@/i18n';
-import { formatIntervalRow, INTERVAL_COLUMNS } from '@/lib/assessment/interval-table';
+import {
+  compareWithLimit,
+  formatIntervalRow,
+  INTERVAL_COLUMNS,
+} from '@/lib/assessment/interval-table';
 import { formatPeriodRows } from '@/lib/assessment/period-table';
 
-import { type Column, renderSection, renderTable } from '../markup/blocks';
+import { type Column, renderScope, renderSection, renderTable } from '../markup/blocks';
 import { type Content, html } from '../markup/html';
 import { renderSymbol } from '../markup/symbols';
 import type { ReportEntry, ReportIntervals } from '../report-data';
@@ -40,7 +44,11 @@ function renderIntervalTable({ rows, lengthMin }: ReportIntervals, entry: Report
     ...INTERVAL_COLUMNS.map(({ subscript }) => createNumericColumn(renderSymbol(subscript))),
     createNumericColumn(t('assessment.intervals.coverage')),
   ];
-  const title = t('report.intervals.title', { length: formatDuration(lengthMin * 60) });
+  const { limitDb } = entry.measurement;
+  const title = [
+    t('report.intervals.title', { length: formatDuration(lengthMin * 60) }),
+    limitDb !== undefined && renderScope(compareWithLimit(rows, limitDb).text),
+  ];
   const cells = rows.map((interval) => getIntervalCells(interval, entry));
   const parts = cells.length > MAX_SINGLE_TABLE_ROW_COUNT ? chunk(cells, ROWS_PER_PART) : [cells];
   const [firstTable, ...otherTables] = parts.map(

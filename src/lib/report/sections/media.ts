@@ -48,7 +48,7 @@ export function renderNotes({ measurement, mediaItems }: ReportEntry): Content {
     .map((item) => [
       html`<strong>${item.number}</strong>`,
       formatClockTime(measurement, item.tOffsetS),
-      t(`report.media.kinds.${item.type}`),
+      t(`capture.kinds.${item.type}`),
       [renderTypedText(item.text ?? ''), renderProvenance(item, measurement.timeZone)],
     ]);
   if (rows.length === 0) return undefined;

@@ -5,6 +5,8 @@ import { getSummaryLevels } from '@/core/format/level-symbols';
 import { formatLevel } from '@/core/format/numbers';
 import { formatOffset } from '@/core/format/times';
 import { t } from '@/i18n';
+import { getLimitVerdict } from '@/lib/assessment/limit-verdict';
+import { summarizeAssessment } from '@/lib/assessment/source-working';
 
 import {
   type Column,
@@ -34,6 +36,19 @@ function getColumns(): Column[] {
   ];
 }
 
+/** The answers that a reader looks for first: the limit's margin and the rating level. */
+function renderFindings({ measurement, sourceAssessment }: ReportEntry): Content {
+  const verdict = getLimitVerdict(measurement);
+  return [
+    verdict &&
+      html`<span class="detail ${verdict.isExceeded && 'exceeded'}">${verdict.text}</span>`,
+    sourceAssessment &&
+      summarizeAssessment(sourceAssessment).map(
+        (text) => html`<span class="detail">${text}</span>`,
+      ),
+  ];
+}
+
 function getCells(entry: ReportEntry, showsDay: boolean): Content[] {
   const { measurement } = entry;
   const { results, deviceClass } = measurement;
@@ -46,7 +61,7 @@ function getCells(entry: ReportEntry, showsDay: boolean): Content[] {
   );
   return [
     html`<span class="muted nowrap">${entry.number}</span>`,
-    [renderTypedText(measurement.name), flags],
+    [renderTypedText(measurement.name), renderFindings(entry), flags],
     [formatOffset(measurement, 0, 'minute'), showsDay && day],
     formatElapsed(measurement.durationS),
     html`<strong>${laeq}</strong>`,

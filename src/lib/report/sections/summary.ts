@@ -14,14 +14,16 @@ import type { ReportEntry } from '../report-data';
 export function renderSummary({ measurement }: ReportEntry): Html {
   const { results } = measurement;
   const format = (levelDb: number | undefined) => formatLevel(levelDb, results?.isLowerBound);
+  const unit = html`<span class="unit">${t('levels.decibelSymbol')}</span>`;
   const renderTile = ({ subscript, levelDb }: LabelledLevel) =>
-    html`<div>${renderSymbol(subscript)} <strong>${format(levelDb)}</strong></div>`;
+    html`<div>${renderSymbol(subscript)} <strong>${format(levelDb)}</strong> ${unit}</div>`;
   const selectedLevels = getSelectedLevels(measurement, results?.selected).map(
-    ({ subscript, levelDb }) =>
-      html` · ${renderSymbol(subscript)} <strong>${format(levelDb)}</strong>`,
+    ({ subscript, levelDb }, index) =>
+      html`${index > 0 && ' · '}${renderSymbol(subscript)}
+        <strong>${format(levelDb)}</strong> ${unit}`,
   );
   return html`<section class="unbroken summary">
     <div class="levels">${getSummaryLevels(results).map(renderTile)}</div>
-    ${renderRemark([t('report.summary.title'), selectedLevels])}
+    ${selectedLevels.length > 0 && renderRemark(selectedLevels)}
   </section>`;
 }

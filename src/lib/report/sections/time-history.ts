@@ -29,7 +29,7 @@ import type { ReportData, ReportEntry } from '../report-data';
 
 const HEIGHT = 180;
 // Lets two measurements share a page of a report without a cover.
-const COMPACT_HEIGHT = 140;
+const COMPACT_HEIGHT = 130;
 const OVERLOAD_BAR_HEIGHT = 4;
 const ENVELOPE_COLOR = '#B5DEE8';
 
@@ -68,8 +68,10 @@ function renderSpan(span: SpanGeometry, plot: PlotArea): Html {
 
 function renderMarker({ x, iconX }: MarkerGeometry, number: number | undefined, plot: PlotArea) {
   const radius = MARKER_ICON_SIZE / 2;
+  // A marker without room for its number is only a tick, so that hundreds do not hide the trace.
+  const lineEndY = iconX === undefined ? plot.top : plot.bottom;
   const line = html`<path
-    d="M${x} ${MARKER_ICON_SIZE + 1}V${plot.bottom}"
+    d="M${x} ${MARKER_ICON_SIZE + 1}V${lineEndY}"
     stroke="${colors.neutralSolid}"
     stroke-width="0.6"
   />`;
@@ -80,7 +82,7 @@ function renderMarker({ x, iconX }: MarkerGeometry, number: number | undefined, 
       x="${iconX + radius}"
       y="${radius + 4}"
       text-anchor="middle"
-      font-size="8.5"
+      font-size="${String(number).length > 2 ? 6.5 : 8.5}"
       font-weight="700"
       fill="${colors.card}"
       >${number}</text
@@ -108,7 +110,10 @@ function renderKeys(geometry: TimeHistoryGeometry, { measurement }: ReportEntry)
   const { limitDb } = measurement;
   const spanKinds = uniq(geometry.spans.map(({ kind }) => kind));
   return [
-    renderLineKey(TRACE_STROKE, renderSymbol(getTraceSubscript(measurement))),
+    renderLineKey(TRACE_STROKE, [
+      renderSymbol(getTraceSubscript(measurement)),
+      ` ${t('report.chart.mean')}`,
+    ]),
     renderAreaKey(ENVELOPE_COLOR, t('report.chart.envelope')),
     renderLineKey(LEQ_STROKE, renderSymbol(`${measurement.freqWeighting}eq`)),
     limitDb !== undefined &&
