@@ -165,7 +165,7 @@ describe('Mark', () => {
   it("offers the user's own name for the next mark", async () => {
     const { services } = await renderLive();
     await press('Mark');
-    await fillField('Your own name', 'Forklift');
+    await fillField('Other name', 'Forklift');
     await press('Save');
     await press('Mark');
     await press('Forklift');

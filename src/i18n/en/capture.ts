@@ -16,7 +16,7 @@ export const capture = {
   },
   sheet: {
     title: '{{kind}} at {{offset}}',
-    fields: { photo: 'Caption', note: 'Note text', marker: 'Your own name' },
+    fields: { photo: 'Caption', note: 'Note text', marker: 'Other name' },
     placeholders: {
       photo: 'Microphone position',
       note: 'What you heard or saw',

@@ -54,7 +54,7 @@ export const templates = {
       metadata: 'Metadata',
       photos: 'Photos',
       notes: 'Notes',
-      map: 'Map',
+      map: 'Map position',
       calibration: 'Calibration statement',
     },
   },
