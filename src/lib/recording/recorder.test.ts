@@ -1,3 +1,5 @@
+import { FREE_MAX_DURATION_S } from '@/lib/entitlement/limits';
+
 import {
   createClippingTone,
   createTestServices,
@@ -169,6 +171,15 @@ describe('stop', () => {
     audioInput.advance(3);
     expect(await waitForEnd()).toMatchObject({ state: 'stopped', spanS: 2, durationS: 2 });
     expect(audioInput.getCapture()).toBeUndefined();
+  });
+
+  it('does not come early when the subscription lapses meanwhile', async () => {
+    const services = createTestServices();
+    await setTier(services, 'premium');
+    const { audioInput, stop } = await startRecording(services);
+    await setTier(services, 'free');
+    audioInput.advance(FREE_MAX_DURATION_S + 1);
+    expect((await stop()).durationS).toBe(FREE_MAX_DURATION_S + 1);
   });
 
   it('stores the values that Live showed last', async () => {
