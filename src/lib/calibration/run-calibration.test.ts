@@ -35,8 +35,10 @@ describe('a completed reading', () => {
 
   it.each([
     [91, true],
+    [90.98, false],
     [90.9, false],
     [97, true],
+    [97.02, false],
     [97.1, false],
   ])('judges %d dB against the 3 dB limit as passed: %s', async (measuredDb, expected) => {
     expect((await readSignal(createTone(measuredDb))).passed).toBe(expected);

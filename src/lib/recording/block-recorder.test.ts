@@ -52,3 +52,12 @@ it('offers the live exclusion only after more than 10 s', () => {
   addBlocks(1);
   expect(blocks.getLiveValues().canExcludeRecent).toBe(true);
 });
+
+it('withdraws the live exclusion after a pause of more than 90 s', () => {
+  const { blocks, addBlocks } = createBlockRecorder({});
+  addBlocks(81);
+  addBlocks(720, true);
+  expect(blocks.getLiveValues().canExcludeRecent).toBe(true);
+  addBlocks(1, true);
+  expect(blocks.getLiveValues().canExcludeRecent).toBe(false);
+});

@@ -17,6 +17,13 @@ describe('start', () => {
     expect(await readMeasurement()).toMatchObject({ state: 'running', timeZone: 'Europe/London' });
   });
 
+  it.each(['free', 'premium'] as const)('saves the tier %s as tierAtStart', async (tier) => {
+    const services = createTestServices();
+    await setTier(services, tier);
+    const { readMeasurement } = await startRecording(services);
+    expect((await readMeasurement()).tierAtStart).toBe(tier);
+  });
+
   it('applies the calibration offset to the stored levels', async () => {
     const { services } = await connectMicrophone();
     await calibrate(services, 92.6);

@@ -22,6 +22,12 @@ describe('levels', () => {
     expect(results.lae).toBeCloseTo(80, 9);
   });
 
+  it('leaves excluded time out of LAE', async () => {
+    const excludedRanges = [{ fromS: 10, toS: 100 }];
+    const { results } = await compute({ spanS: 100, getLevelDb: () => 60 }, { excludedRanges });
+    expect(results.lae).toBeCloseTo(70, 9);
+  });
+
   it('returns the levels exceeded for 10, 50 and 90 % of a linear rise', async () => {
     const { results } = await compute({ spanS: 400, getLevelDb: (offsetS) => 40 + offsetS / 10 });
     expect(results.l10).toBeCloseTo(76, 1);
