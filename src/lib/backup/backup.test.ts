@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import identity from 'lodash/identity';
 
+import { AbortError } from '@/lib/abort';
 import { buildReport } from '@/lib/report/build-report';
 import { listProjectMeasurements } from '@/lib/storage/project-measurements';
 import { BUILT_IN_TEMPLATES } from '@/lib/templates/built-in-templates';
@@ -67,6 +68,27 @@ describe('on a fresh install', () => {
     source.dataFiles.appendBytes('measurements/residual/photo.jpg', signatures);
     const target = createTestServices();
     await restoreBytes(target, await createBackup(source));
+    expect(readUserData(target)).toEqual(readUserData(source));
+  });
+
+  it('imports nothing when the restore is cancelled while its records are saved', async () => {
+    const target = createTestServices();
+    const controller = new AbortController();
+    const opened = await openBackupBytes(target, backup);
+    target.records.subscribe(() => controller.abort());
+    await expect(restoreBackup(target, opened, controller)).rejects.toThrow(AbortError);
+    expect(readUserData(target)).toEqual({});
+  });
+
+  it('restores everything when a retry starts before a cancelled restore has ended', async () => {
+    const target = createTestServices();
+    const controller = new AbortController();
+    const opened = await openBackupBytes(target, backup);
+    const firstWrite = new Promise((resolve) => target.records.subscribe(resolve));
+    const cancelledRestore = restoreBackup(target, opened, controller);
+    await firstWrite;
+    controller.abort();
+    await Promise.allSettled([cancelledRestore, restoreBackup(target, opened)]);
     expect(readUserData(target)).toEqual(readUserData(source));
   });
 

@@ -2,10 +2,12 @@ import intersection from 'lodash/intersection';
 import memoize from 'lodash/memoize';
 
 import type { Project } from '@/core/records';
+import { throwIfAborted } from '@/lib/abort';
 import type { Dependencies } from '@/lib/dependencies';
 import { runInSlices, type TaskOptions } from '@/lib/run-in-slices';
 import { finishPendingDeletions } from '@/lib/storage/deletion';
 import { getMeasurementDirectory } from '@/lib/storage/paths';
+import { WriteQueue } from '@/lib/storage/write-queue';
 
 import { assertFreeStorage, type ProjectRecords } from './backup-format';
 import { copyRecords } from './copy-records';
@@ -20,6 +22,9 @@ type RestoreDependencies = Pick<
 const WORKING_DIRECTORY = 'restore';
 const ARCHIVE_PATH = `${WORKING_DIRECTORY}/archive.zip`;
 const STAGING_DIRECTORY = `${WORKING_DIRECTORY}/staging`;
+
+// A cancelled restore must finish removing its records before the next one uses the same ids.
+const restoreQueue = new WriteQueue();
 
 export interface OpenedBackup {
   archive: BackupArchive;
@@ -45,7 +50,7 @@ export async function openBackup(
   sourceUri: string,
 ): Promise<OpenedBackup> {
   const { cacheFiles, dataFiles } = dependencies;
-  await finishPendingDeletions(dependencies);
+  await restoreQueue.enqueue(WORKING_DIRECTORY, () => finishPendingDeletions(dependencies));
   await cacheFiles.importFile(sourceUri, ARCHIVE_PATH);
   try {
     const archive = inspectArchive(cacheFiles, ARCHIVE_PATH);
@@ -98,10 +103,13 @@ export async function restoreBackup(
       const targetPath = `${getMeasurementDirectory(getTargetId(measurementId))}/${fileName}`;
       await dataFiles.importFile(cacheFiles.getUri(`${STAGING_DIRECTORY}/${path}`), targetPath);
     }
+    throwIfAborted(options?.signal);
   }
 
-  cacheFiles.remove(STAGING_DIRECTORY);
-  await runInSlices(clock, extractFiles(cacheFiles, archive, STAGING_DIRECTORY), options);
-  await importProject(dependencies, records, importFiles);
+  await restoreQueue.enqueue(WORKING_DIRECTORY, async () => {
+    cacheFiles.remove(STAGING_DIRECTORY);
+    await runInSlices(clock, extractFiles(cacheFiles, archive, STAGING_DIRECTORY), options);
+    await importProject(dependencies, records, importFiles);
+  });
   return records.project;
 }
