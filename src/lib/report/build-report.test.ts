@@ -153,6 +153,11 @@ describe('the calibration statement', () => {
     expect(text).toContain('92.5 dB +1.5 dB Drift +0.1 dB');
   });
 
+  it('prints a drift just above 0.5 dB with the decimal that shows the excess', async () => {
+    await saveCheckAfterwards(1.94);
+    expect(await getText(await saveMeasurement(services))).toContain('Drift +0.54 dB');
+  });
+
   it('says that the combination is not type-approved', async () => {
     expect(await getText(await saveMeasurement(services))).toContain(
       'Class 2 is the class under which Levelbook supports this microphone. The combination of phone, app and microphone is not type-approved',
