@@ -5,11 +5,11 @@ const DEPOT = { demos: ['depot' as const], tier: 'premium' as const };
 test('intervals', async ({ app, page, takeScreenshots }) => {
   await app.open('/measurements/demo-gatehouse/intervals', DEPOT);
   await takeScreenshots('assessment/intervals');
+  await page.getByRole('switch').click();
+  await takeScreenshots('assessment/intervals-over-limit');
   await app.navigate('/measurements/demo-overload/intervals');
   await takeScreenshots('assessment/intervals-overload');
-  await page.evaluate(() =>
-    window.levelbook.services.dataFiles.remove('measurements/demo-chillers-off/samples.bin'),
-  );
+  await app.removeSampleFile('demo-chillers-off');
   await app.navigate('/measurements/demo-chillers-off/intervals');
   await takeScreenshots('assessment/intervals-missing-samples');
 });
@@ -25,10 +25,7 @@ test('24 h intervals', async ({ app, page, takeScreenshots }) => {
 });
 
 test('source assessment', async ({ app, page, takeScreenshots }) => {
-  await app.open('/measurements/demo-chillers-on', DEPOT);
-  await page.getByRole('button', { name: /^More values/ }).scrollIntoViewIfNeeded();
-  await takeScreenshots('assessment/results-rows');
-  await app.pressButton(/^Source assessment/);
+  await app.open('/measurements/demo-chillers-on/assessment', DEPOT);
   await takeScreenshots('assessment/source');
   await app.pressButton(/^Character correction/);
   await page.getByLabel('Correction', { exact: true }).fill('25');
@@ -44,6 +41,13 @@ test('choosing the residual', async ({ app, page, takeScreenshots }) => {
   await takeScreenshots('assessment/source-indicative');
   await app.pressButton(/^Residual:/);
   await takeScreenshots('assessment/change-residual');
+});
+
+test('an overloaded source', async ({ app, page, takeScreenshots }) => {
+  await app.open('/measurements/demo-overload/assessment', DEPOT);
+  await page.getByRole('radio', { name: /^Gatehouse/ }).click();
+  await page.getByText('This assessment is not reliable.').waitFor();
+  await takeScreenshots('assessment/source-overload');
 });
 
 test('assessment with long texts', async ({ app, takeScreenshots }) => {

@@ -14,6 +14,8 @@ test('export on premium', async ({ app, page, takeScreenshots }) => {
   await takeScreenshots('export/contents');
   await app.pressButton('Share CSV');
   await takeScreenshots('export/csv');
+  await page.getByRole('radio', { name: 'Intervals' }).click();
+  await takeScreenshots('export/csv-intervals');
   await app.pressButton('Close');
   await app.pressButton('Select none');
   await takeScreenshots('export/no-selection');
@@ -62,4 +64,23 @@ test('export of an empty project', async ({ app, page, takeScreenshots }) => {
   });
   await app.navigate('/projects/empty/export');
   await takeScreenshots('export/empty');
+});
+
+test('points to review', async ({ app, takeScreenshots }) => {
+  await app.open(DEPOT_ROUTE, { demos: ['depot'], tier: 'premium' });
+  await app.pressButton(/to review$/);
+  await takeScreenshots('export/readiness');
+  await app.pressButton(/^Operator missing/);
+  await takeScreenshots('export/concern');
+});
+
+test('export without a record', async ({ app, takeScreenshots }) => {
+  await app.open('/projects/deleted/export');
+  await takeScreenshots('export/not-found');
+  await app.configure({ recordReads: 'failing' });
+  await app.navigate('/projects/unreadable/export');
+  await takeScreenshots('export/error');
+  await app.configure({ recordReads: 'pending' });
+  await app.navigate('/projects/pending/export');
+  await takeScreenshots('export/loading');
 });

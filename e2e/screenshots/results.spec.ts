@@ -1,14 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { test } from '../support/fixtures';
 
 const RESULTS_PATH = '/measurements/demo-chillers-on';
-
-function removeSampleFile(page: Page) {
-  return page.evaluate(() =>
-    window.levelbook.services.dataFiles.remove('measurements/demo-chillers-on/samples.bin'),
-  );
-}
 
 test('results', async ({ app, page, takeScreenshots }) => {
   await app.open(RESULTS_PATH, { demos: ['depot'], tier: 'premium' });
@@ -30,21 +22,27 @@ test('qualified results', async ({ app, takeScreenshots }) => {
   await takeScreenshots('results/paused');
 });
 
-test('24 h results', async ({ app, takeScreenshots }) => {
+test('results and edit of 24 h', async ({ app, takeScreenshots }) => {
   await app.open('/measurements/demo-24h', { demos: ['survey'], tier: 'premium' });
   await takeScreenshots('results/24h');
+  await app.pressButton('Edit');
+  await takeScreenshots('edit/24h');
 });
 
-test('results with long texts', async ({ app, takeScreenshots }) => {
+test('results and edit with long texts', async ({ app, takeScreenshots }) => {
   await app.open('/measurements/demo-long-name', { demos: ['longText'], tier: 'premium' });
   await takeScreenshots('results/long-text');
+  await app.pressButton('Edit');
+  await takeScreenshots('edit/long-text');
 });
 
-test('results without a sample file', async ({ app, page, takeScreenshots }) => {
+test('results and edit without a sample file', async ({ app, takeScreenshots }) => {
   await app.open('/', { demos: ['depot'], tier: 'premium' });
-  await removeSampleFile(page);
+  await app.removeSampleFile('demo-chillers-on');
   await app.navigate(RESULTS_PATH);
   await takeScreenshots('results/missing-samples');
+  await app.pressButton('Edit');
+  await takeScreenshots('edit/missing-samples');
 });
 
 test('results without a record', async ({ app, takeScreenshots }) => {
@@ -56,4 +54,22 @@ test('results without a record', async ({ app, takeScreenshots }) => {
   await app.configure({ recordReads: 'pending' });
   await app.navigate('/measurements/pending');
   await takeScreenshots('results/loading');
+});
+
+test('results menu', async ({ app, takeScreenshots }) => {
+  await app.open(RESULTS_PATH, { demos: ['depot'] });
+  await app.pressButton('More actions');
+  await takeScreenshots('results/menu');
+});
+
+test('results of a running measurement', async ({ app, page, takeScreenshots }) => {
+  await app.open('/projects/demo-depot/setup', { demos: ['depot'] });
+  await app.pressButton('Start');
+  await app.advance(5);
+  const runningId = await page.evaluate(async () => {
+    const { records } = await window.levelbook.services.records.measurements.list();
+    return records.find(({ state }) => state === 'running')?.id;
+  });
+  await app.navigate(`/measurements/${runningId}`);
+  await takeScreenshots('results/in-progress');
 });

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import type { AppDriver } from '../support/app-driver';
 import { test } from '../support/fixtures';
 
+const LONG_NAME = 'North-Western Metropolitan Water and Sewerage Undertakings, quarterly return';
+
 async function pickLogo(app: AppDriver, page: Page, buttonName: string, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await app.pressButton(buttonName);
@@ -36,6 +38,18 @@ test('custom template', async ({ app, page, takeScreenshots }) => {
   await app.pressButton('Close');
   await page.evaluate(() => window.levelbook.setTier('free'));
   await takeScreenshots('templates/locked');
+});
+
+test('a long name', async ({ app, page, takeScreenshots }) => {
+  await app.open('/templates', { demos: ['depot'], tier: 'premium' });
+  await app.pressButton(/^Actions for/);
+  await app.pressButton('Rename');
+  await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
+  await app.pressButton('Save');
+  await takeScreenshots('templates/long-text');
+  await app.pressButton(/^Actions for/);
+  await app.pressButton('Delete');
+  await takeScreenshots('templates/confirm-deletion');
 });
 
 test('new template', async ({ app, page, takeScreenshots }) => {

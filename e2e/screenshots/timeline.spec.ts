@@ -46,4 +46,14 @@ test('long text', async ({ app, takeScreenshots }) => {
   await takeScreenshots('timeline/long-text');
   await app.pressButton(/^Edit mark/);
   await takeScreenshots('timeline/long-mark');
+  await app.pressButton('Close');
+  await app.pressButton('Open photo at 00:20');
+  await takeScreenshots('timeline/long-caption');
+});
+
+test('nothing captured', async ({ app, takeScreenshots }) => {
+  await app.open('/measurements/demo-overload/timeline', { demos: ['depot'] });
+  await takeScreenshots('timeline/empty');
+  await app.navigate('/measurements/demo-overload/photos/deleted');
+  await takeScreenshots('timeline/photo-not-found');
 });

@@ -50,6 +50,14 @@ export class AppDriver {
     await this.page.evaluate((value) => window.levelbook.advance(value), durationS);
   }
 
+  async removeSampleFile(measurementId: string): Promise<void> {
+    const filePath = `measurements/${measurementId}/samples.bin`;
+    await this.page.evaluate(
+      (value) => window.levelbook.services.dataFiles.remove(value),
+      filePath,
+    );
+  }
+
   /** Kills the app and launches it again on the same route. */
   async reload(): Promise<void> {
     await this.page.evaluate(() => window.levelbook.saveData());
