@@ -40,7 +40,10 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {
     expect(failingPairs).toEqual([]);
   });
 
-  it('gives the chart trace a contrast of 3:1 on a card', () => {
-    expect(computeContrast(colors.chartTrace, colors.card)).toBeGreaterThan(MIN_GRAPHIC_CONTRAST);
-  });
+  it.each(['chartTrace', 'chartHandle'] as const)(
+    'gives %s a contrast of 3:1 on a card',
+    (name) => {
+      expect(computeContrast(colors[name], colors.card)).toBeGreaterThan(MIN_GRAPHIC_CONTRAST);
+    },
+  );
 });

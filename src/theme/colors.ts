@@ -31,6 +31,7 @@ const light = {
   dangerSolid: '#BE123C',
   onDangerSolid: '#FFFFFF',
   chartTrace: '#0891B2',
+  chartHandle: '#C96A04',
   switchTrack: '#0891B2',
   switchThumb: '#FFFFFF',
 };
@@ -65,6 +66,7 @@ const dark: Colors = {
   dangerSolid: '#FB7185',
   onDangerSolid: '#09090B',
   chartTrace: '#22D3EE',
+  chartHandle: '#F59F0A',
   switchTrack: '#0891B2',
   switchThumb: '#FFFFFF',
 };

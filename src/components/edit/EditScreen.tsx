@@ -24,13 +24,12 @@ import { showToast } from '@/lib/toast';
 import { ConditionFields, DetailFields } from './EditFields';
 import { ExclusionsSection } from './ExclusionsSection';
 
-export function EditScreen({
-  measurement,
-  units,
-}: {
+interface EditScreenProps {
   measurement: Measurement;
   units: UnitSystem;
-}) {
+}
+
+export function EditScreen({ measurement, units }: EditScreenProps) {
   const { t } = useTranslation();
   const saveEdits = useSaveMeasurementEdits(measurement.id);
   const { control, handleSubmit, formState } = useForm({
@@ -67,28 +66,26 @@ export function EditScreen({
       width="wide"
       header={<NavBar title={t('edit.title')} leading="cancel" trailing={saveButton} />}
     >
+      <Controller
+        control={control}
+        name="excludedRanges"
+        render={({ field }) => (
+          <ExclusionsSection
+            measurement={measurement}
+            ranges={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
       <SplitView
         start={
-          <Controller
-            control={control}
-            name="excludedRanges"
-            render={({ field }) => (
-              <ExclusionsSection
-                measurement={measurement}
-                ranges={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        }
-        end={
           <>
             <DetailFields control={control} />
             <ConditionFields control={control} units={units} />
           </>
         }
+        end={<Timeline measurement={measurement} footnote={t('capture.timeline.savedAtOnce')} />}
       />
-      <Timeline measurement={measurement} footnote={t('capture.timeline.savedAtOnce')} />
       {discardDialog}
     </Screen>
   );

@@ -34,7 +34,7 @@ export function RangeHandles({ range, window, geometry: { plot, timeScale } }: R
 
 const useStyles = createThemedStyles((colors) => ({
   edge: { position: 'absolute', width: HANDLE_WIDTH, alignItems: 'center', pointerEvents: 'none' },
-  line: { flex: 1, width: 2, backgroundColor: colors.warningSolid },
+  line: { flex: 1, width: 2, backgroundColor: colors.chartHandle },
   handle: {
     position: 'absolute',
     bottom: spacing.sm,
@@ -43,8 +43,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
-    backgroundColor: colors.warningSolid,
+    backgroundColor: colors.chartHandle,
     boxShadow: shadows.thumb,
   },
-  grip: { width: 2, height: 14, borderRadius: radii.full, backgroundColor: colors.onAccentSolid },
+  grip: { width: 2, height: 14, borderRadius: radii.full, backgroundColor: colors.card },
 }));

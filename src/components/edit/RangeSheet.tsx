@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,30 +19,14 @@ import {
 
 const TIME_FIELD_NAMES = ['fromS', 'toS'] as const;
 
-interface RangeFormProps extends RangeFormContext {
-  onSubmit(range: ExcludedRange): void;
-}
-
-interface RangeSheetProps extends RangeFormProps {
+interface RangeSheetProps extends RangeFormContext {
   title: string;
+  onSubmit(range: ExcludedRange): void;
   onClose(): void;
 }
 
 /** The typed alternative to dragging, and the range's reason. */
-export function RangeSheet({ title, onClose, ...formProps }: RangeSheetProps) {
-  const [isDirty, setIsDirty] = useState(false);
-  return (
-    <Sheet isOpen title={title} isDirty={isDirty} onClose={onClose}>
-      <RangeForm {...formProps} onDirtyChange={setIsDirty} />
-    </Sheet>
-  );
-}
-
-function RangeForm({
-  onSubmit,
-  onDirtyChange,
-  ...context
-}: RangeFormProps & { onDirtyChange(isDirty: boolean): void }) {
+export function RangeSheet({ title, onSubmit, onClose, ...context }: RangeSheetProps) {
   const { t } = useTranslation();
   const { measurement, range } = context;
   const { control, handleSubmit, getValues, setValue, clearErrors, formState } = useForm<
@@ -60,9 +43,6 @@ function RangeForm({
     },
   });
   const timeBase = useWatch({ control, name: 'timeBase' });
-  const { isDirty } = formState;
-
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   function changeTimeBase(nextTimeBase: TimeBase) {
     for (const name of TIME_FIELD_NAMES) {
@@ -75,7 +55,7 @@ function RangeForm({
   }
 
   return (
-    <>
+    <Sheet isOpen title={title} isDirty={formState.isDirty} onClose={onClose}>
       <SegmentedControl
         label={t('edit.rangeSheet.timeBase')}
         isLabelHidden
@@ -105,6 +85,6 @@ function RangeForm({
         returnKeyType="done"
       />
       <Button label={t('common.done')} onPress={handleSubmit(onSubmit)} />
-    </>
+    </Sheet>
   );
 }
