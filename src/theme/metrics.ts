@@ -10,6 +10,7 @@ export const sizes = {
   stripe: 5,
   /** From this window width a screen has two columns. */
   wideBreakpoint: 720,
+  sidebar: 390,
   narrowContent: 640,
   wideContent: 1200,
 } as const;

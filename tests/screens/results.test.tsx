@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { BAND_CENTERS_HZ } from '@/core/dsp/meter-block';
 import type { Measurement } from '@/core/records';
@@ -6,7 +7,8 @@ import { getSampleFilePath } from '@/lib/samples';
 
 import type { SyntheticSamples } from '../../dev/synthetic-samples';
 import { dragChart, pinchChart, tapChart } from '../support/history-chart';
-import { press, renderApp } from '../support/render-app';
+import { playAudio, readOnlyMeasurement, renderLive } from '../support/live-measurement';
+import { press, renderApp, settleApp } from '../support/render-app';
 import { isWithin, storeMeasurement, TWO_HALVES } from '../support/synthetic-measurement';
 
 const RESULTS_URL = '/measurements/measurement-1';
@@ -62,6 +64,13 @@ describe('Results summary', () => {
 });
 
 describe('Results time history', () => {
+  it('speaks its range and the time of its peak', async () => {
+    await openResults({}, { getLevelDb: (offsetS) => (isWithin(offsetS, 40, 41) ? 80 : 60) });
+    expect(
+      await screen.findByLabelText(/between 60.0 and 80.0 decibels, highest at 21:55:40/),
+    ).toBeOnTheScreen();
+  });
+
   it('reads the clock time and level at a tap', async () => {
     await openResults();
     await tapChart(0.76);
@@ -152,5 +161,35 @@ describe('Results actions', () => {
   it('says that a deleted measurement is not found', async () => {
     await renderApp({ initialUrl: RESULTS_URL });
     expect(screen.getByText('Measurement not found')).toBeOnTheScreen();
+  });
+});
+
+describe('Results of a running measurement', () => {
+  async function openRunningResults() {
+    const app = await renderLive();
+    await playAudio(app.services, 2);
+    const { id } = await readOnlyMeasurement(app.services);
+    act(() => router.replace(`/measurements/${id}`));
+    await settleApp();
+    return app;
+  }
+
+  it('offers no levels, editing or export', async () => {
+    await openRunningResults();
+    expect(screen.getByText('Still measuring')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Edit|Export)$/ })).toBeNull();
+  });
+
+  it('leads back to Live', async () => {
+    const { getPathname } = await openRunningResults();
+    await press('Back to measurement');
+    expect(getPathname()).toBe('/live');
+  });
+
+  it('shows the results once the measurement ends', async () => {
+    const { services } = await openRunningResults();
+    act(() => services.audioInput.interrupt('call'));
+    await settleApp();
+    expect(await screen.findByRole('button', { name: 'Export' })).toBeOnTheScreen();
   });
 });

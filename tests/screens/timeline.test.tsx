@@ -42,10 +42,20 @@ async function renderResults(items?: MediaItem[], overrides?: Partial<Measuremen
 }
 
 describe('the timeline', () => {
-  it('moves the chart to a tapped item', async () => {
+  it('puts the cursor on a tapped item', async () => {
     await renderResults([NOTE, MARKER]);
     await press(/^Mark, 00:30/);
     expect(screen.getByText(/:30 · 80\.0/)).toBeOnTheScreen();
+  });
+
+  it('moves the chart of a long measurement to a tapped item', async () => {
+    const { services, measurement } = await storeMeasurement({ spanS: 900, getLevelDb: () => 60 });
+    await services.records.getMediaItems(measurement.id).save({ ...MARKER, tOffsetS: 600 });
+    await renderApp({ services, initialUrl: RESULTS_PATH });
+
+    await press(/^Mark, 10:00/);
+
+    expect(screen.getByLabelText(/^Time history from 22:04:00 to 22:06:00/)).toBeOnTheScreen();
   });
 
   it('edits a note', async () => {

@@ -1,50 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormDecimalField, Sheet } from '@/components/ui';
 import { correctionFormSchema } from '@/lib/assessment/edit-assessment';
 
-interface CorrectionFormProps {
+interface CorrectionSheetProps {
   correctionDb: number | undefined;
   onSubmit(correctionDb: number | undefined): void;
+  onClose(): void;
 }
 
-export function CorrectionSheet({
-  onClose,
-  ...formProps
-}: CorrectionFormProps & { onClose(): void }) {
-  const { t } = useTranslation();
-  const [isDirty, setIsDirty] = useState(false);
-  return (
-    <Sheet
-      isOpen
-      title={t('assessment.source.steps.character')}
-      isDirty={isDirty}
-      onClose={onClose}
-    >
-      <CorrectionForm {...formProps} onDirtyChange={setIsDirty} />
-    </Sheet>
-  );
-}
-
-function CorrectionForm({
-  correctionDb,
-  onSubmit,
-  onDirtyChange,
-}: CorrectionFormProps & { onDirtyChange(isDirty: boolean): void }) {
+export function CorrectionSheet({ correctionDb, onSubmit, onClose }: CorrectionSheetProps) {
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(correctionFormSchema),
     defaultValues: { characterCorrectionDb: String(correctionDb ?? '') },
   });
-  const { isDirty } = formState;
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   const submitForm = handleSubmit(({ characterCorrectionDb }) => onSubmit(characterCorrectionDb));
 
   return (
-    <>
+    <Sheet
+      isOpen
+      title={t('assessment.source.steps.character')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
       <FormDecimalField
         control={control}
         name="characterCorrectionDb"
@@ -56,6 +37,6 @@ function CorrectionForm({
         onSubmitEditing={() => submitForm()}
       />
       <Button label={t('common.save')} onPress={submitForm} />
-    </>
+    </Sheet>
   );
 }

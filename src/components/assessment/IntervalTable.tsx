@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { Interval } from '@/core/assessment';
-import { formatOffset } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 import { spacing } from '@/theme';
 
@@ -41,7 +40,6 @@ export function IntervalTable({ measurement, intervals, header, empty }: Interva
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width < MIN_SINGLE_LINE_WIDTH || fontScale > MAX_SINGLE_LINE_FONT_SCALE;
-  const startDate = formatOffset(measurement, 0, 'dayMonth');
   const hasRows = intervals.length > 0;
   const items = useMemo<TableItem[]>(
     () => (hasRows ? [HEADING, ...intervals] : []),
@@ -51,6 +49,8 @@ export function IntervalTable({ measurement, intervals, header, empty }: Interva
     t('assessment.intervals.footnote'),
     measurement.results?.isLowerBound && t('report.overview.lowerBound'),
   ];
+  const getStartMs = (item: TableItem) =>
+    item === HEADING ? Date.parse(measurement.startedAt) : item.startMs;
 
   return (
     <FlashList
@@ -69,7 +69,7 @@ export function IntervalTable({ measurement, intervals, header, empty }: Interva
             <IntervalTableRow
               interval={item}
               measurement={measurement}
-              startDate={startDate}
+              previousStartMs={getStartMs(items[index - 1])}
               isStacked={isStacked}
               isLast={index === items.length - 1}
             />

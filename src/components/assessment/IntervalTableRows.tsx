@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { LevelSymbol } from '@/components/levels';
 import { Icon, Row, Text } from '@/components/ui';
 import type { Interval } from '@/core/assessment';
+import { formatTime } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 import { getSpokenLevel } from '@/i18n/spoken-levels';
 import { formatIntervalRow, INTERVAL_COLUMNS } from '@/lib/assessment/interval-table';
@@ -51,8 +52,8 @@ export function HeadingRow({ isStacked }: { isStacked: boolean }) {
 interface IntervalTableRowProps {
   interval: Interval;
   measurement: Measurement;
-  /** A row shows its date only when it differs from this one. */
-  startDate: string;
+  /** A row shows its date only when it differs from the date of this instant. */
+  previousStartMs: number;
   isStacked: boolean;
   isLast: boolean;
 }
@@ -60,13 +61,14 @@ interface IntervalTableRowProps {
 export const IntervalTableRow = memo(function IntervalTableRow({
   interval,
   measurement,
-  startDate,
+  previousStartMs,
   isStacked,
   isLast,
 }: IntervalTableRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { date, time, levels, coverage, isExceeded } = formatIntervalRow(interval, measurement);
+  const isNewDate = date !== formatTime(previousStartMs, measurement.timeZone, 'dayMonth');
   const spokenText = compact([
     `${date}, ${time}`,
     isExceeded && t('assessment.intervals.exceeded'),
@@ -78,7 +80,7 @@ export const IntervalTableRow = memo(function IntervalTableRow({
   const caption = (
     <Row isWrapping style={styles.caption}>
       {isStacked && <Text variant="captionStrong">{time}</Text>}
-      {date !== startDate && (
+      {isNewDate && (
         <Text variant="caption" color="textMuted">
           {date}
         </Text>

@@ -74,13 +74,15 @@ function UnlockedScreen({ measurement }: { measurement: Measurement }) {
     <Column gap="md" style={styles.overview}>
       <MeasurementCaption measurement={measurement} />
       <PeriodsCard measurement={measurement} />
-      <SegmentedControl
-        label={t('assessment.intervals.length')}
-        isLabelHidden
-        options={INTERVAL_LENGTH_OPTIONS}
-        value={lengthMin}
-        onChange={setLengthMin}
-      />
+      {!error && (
+        <SegmentedControl
+          label={t('assessment.intervals.length')}
+          isLabelHidden
+          options={INTERVAL_LENGTH_OPTIONS}
+          value={lengthMin}
+          onChange={setLengthMin}
+        />
+      )}
       {comparison && (
         <LimitFilter comparison={comparison} isOn={isFiltered} onChange={setIsFiltered} />
       )}

@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Rect } from 'react-native-svg';
 
-import { BandChart } from '@/components/charts/BandChart';
-import { LegendText } from '@/components/charts/HistoryLegend';
+import { BAND_CHART_HEIGHT, BandChart } from '@/components/charts/BandChart';
+import { BandUnitItem, Legend, LegendItem, SWATCH_SIZE } from '@/components/charts/Legend';
+import { LineSwatch } from '@/components/charts/LevelLine';
 import { TonePill } from '@/components/charts/TonePill';
-import { LevelSymbol } from '@/components/levels';
-import { Card, Row, Section } from '@/components/ui';
+import { Card, Section } from '@/components/ui';
 import { findTones } from '@/core/assessment';
 import type { Measurement } from '@/core/records';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
-import { createThemedStyles } from '@/providers/ThemeProvider';
-import { spacing } from '@/theme';
-
-const CHART_HEIGHT = 180;
+import { useColors } from '@/providers/ThemeProvider';
 
 interface SpectraSectionProps {
   measurement: Measurement;
@@ -22,7 +19,7 @@ interface SpectraSectionProps {
 /** Renders nothing where Results shows no bands for measurement. */
 export function SpectraSection({ measurement, residual }: SpectraSectionProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const colors = useColors();
   const { isAllowed } = usePremiumGate();
   const bands = measurement.results?.bands ?? [];
   const hasBands = bands.some(({ leq }) => leq !== undefined);
@@ -38,30 +35,23 @@ export function SpectraSection({ measurement, residual }: SpectraSectionProps) {
           bands={bands}
           tonesHz={tonesHz}
           comparisonBands={residual.results?.bands}
-          height={CHART_HEIGHT}
+          height={BAND_CHART_HEIGHT}
         />
-        <Row isWrapping gap="md" style={styles.legend}>
-          <Row gap="xs">
-            <View style={styles.barSwatch} />
-            <LegendText text={t('assessment.source.steps.total')} />
-          </Row>
-          <Row gap="xs">
-            <View style={styles.lineSwatch} />
-            <LegendText text={t('assessment.source.steps.residual')} />
-          </Row>
-          <Row gap="xs" align="baseline">
-            <LevelSymbol subscript="Zeq" variant="caption" />
-            <LegendText text={t('results.bands.unit')} />
-          </Row>
-        </Row>
+        <Legend>
+          <LegendItem
+            swatch={
+              <Rect width={SWATCH_SIZE} height={SWATCH_SIZE} rx={2} fill={colors.chartTrace} />
+            }
+            text={t('assessment.source.steps.total')}
+          />
+          <LegendItem
+            swatch={<LineSwatch kind="comparison" />}
+            text={t('assessment.source.steps.residual')}
+          />
+          <BandUnitItem />
+        </Legend>
         <TonePill tonesHz={tonesHz} />
       </Card>
     </Section>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  legend: { rowGap: spacing.xxs },
-  barSwatch: { width: 10, height: 10, borderRadius: 2, backgroundColor: colors.chartTrace },
-  lineSwatch: { width: 12, height: 1.5, backgroundColor: colors.text },
-}));

@@ -63,7 +63,7 @@ function StepRow({ step }: { step: WorkingStep }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
+  row: { paddingVertical: 10 },
   working: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: spacing.xxs },
   exponent: { fontSize: 10, top: -4 },
 });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MEDIA_ICONS } from '@/components/charts/HistoryPlot';
+import { MEDIA_ICONS } from '@/components/timeline/media-icons';
 import { Button, Column, Row, Text } from '@/components/ui';
 import type { Measurement, MediaItem } from '@/core/records';
 import { useLiveExitBlocker } from '@/hooks/useLiveExit';

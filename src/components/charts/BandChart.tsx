@@ -13,6 +13,8 @@ import { useColors } from '@/providers/ThemeProvider';
 
 import { AxisLabels, LevelGrid } from './Axes';
 
+export const BAND_CHART_HEIGHT = 170;
+
 const BAR_RADIUS = 2;
 
 interface BandChartProps extends Omit<BandChartInput, keyof ChartSize> {

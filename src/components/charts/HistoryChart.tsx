@@ -1,8 +1,5 @@
-import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -15,9 +12,6 @@ import {
   type TimeHistoryGeometry,
   type TimeHistoryInput,
 } from '@/core/charts/time-history-geometry';
-import { overlapsWindow } from '@/core/charts/time-window';
-import { formatLevel } from '@/core/format/numbers';
-import { formatClockTime } from '@/core/format/times';
 import type { ExcludedRange, Measurement } from '@/core/records';
 import { useChartSize } from '@/hooks/useChartSize';
 import type { ChartViewport } from '@/hooks/useChartViewport';
@@ -26,6 +20,7 @@ import { useMediaItems } from '@/hooks/useRecords';
 import { spacing } from '@/theme';
 
 import type { ChartTool } from './chart-tool';
+import { describeHistory } from './describe-history';
 import { HistoryLegend } from './HistoryLegend';
 import { HistoryPlot } from './HistoryPlot';
 import { useChartGesture } from './useChartGesture';
@@ -52,24 +47,15 @@ interface HistoryChartProps {
 /** The interactive time history of Results and Edit. */
 export function HistoryChart(props: HistoryChartProps) {
   const { measurement, overview, history, viewport, excludedRanges, leqDb, limitDb } = props;
-  const { t } = useTranslation();
   const { size, onLayout } = useChartSize();
-  const height = useIsWide() ? WIDE_HISTORY_HEIGHT : HISTORY_HEIGHT;
+  const minHeight = useIsWide() ? WIDE_HISTORY_HEIGHT : HISTORY_HEIGHT;
   const { data: mediaItems } = useMediaItems(measurement.id);
   const { window } = viewport;
 
-  const visibleBuckets = history.buckets.filter((bucket) => overlapsWindow(window, bucket));
-  const maxDb = maxBy(visibleBuckets, 'maxDb')?.maxDb;
-  const summary = t(maxDb === undefined ? 'charts.history.empty' : 'charts.history.summary', {
-    from: formatClockTime(measurement, window.fromS),
-    to: formatClockTime(measurement, window.toS),
-    min: formatLevel(minBy(visibleBuckets, 'minDb')?.minDb),
-    max: formatLevel(maxDb),
-  });
   const recordedKinds = uniq(overview.spans.map(({ kind }) => kind));
 
   return (
-    <Column gap="xs">
+    <Column gap="sm" style={styles.growing}>
       <Row style={styles.header}>
         <Column isFlexible>{props.header}</Column>
         <ZoomButtons viewport={viewport} />
@@ -78,9 +64,9 @@ export function HistoryChart(props: HistoryChartProps) {
         testID="time-history"
         accessible
         role="img"
-        aria-label={summary}
+        aria-label={describeHistory(measurement, history, window)}
         onLayout={onLayout}
-        style={{ height }}
+        style={[styles.growing, { minHeight }]}
       >
         {size && (
           <TouchSurface
@@ -126,4 +112,7 @@ function TouchSurface({ size, viewport, tool, renderOverlay, ...content }: Touch
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: -spacing.sm } });
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  header: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
+});

@@ -1,9 +1,7 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Flag from 'lucide-react-native/icons/flag';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
+import { MEDIA_ICONS } from '@/components/timeline/media-icons';
 import { Icon } from '@/components/ui';
 import type { ChartSize } from '@/core/charts/plot-area';
 import { MARKER_ICON_SIZE, type TimeHistoryGeometry } from '@/core/charts/time-history-geometry';
@@ -12,8 +10,6 @@ import { useColors } from '@/providers/ThemeProvider';
 import { AxisLabels, LevelGrid } from './Axes';
 import { HistorySpan } from './HistorySpan';
 import { LevelLine } from './LevelLine';
-
-export const MEDIA_ICONS = { photo: Camera, note: StickyNote, marker: Flag };
 
 interface HistoryPlotProps {
   size: ChartSize;

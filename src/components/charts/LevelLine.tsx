@@ -2,13 +2,16 @@ import { Line } from 'react-native-svg';
 
 import { useColors } from '@/providers/ThemeProvider';
 
+import { SWATCH_SIZE } from './Legend';
+
 const LINE_STYLES = {
   trace: { color: 'chartTrace', width: 2, dashes: undefined },
   leq: { color: 'text', width: 1, dashes: [4, 3] },
   limit: { color: 'dangerSolid', width: 1.5, dashes: undefined },
+  comparison: { color: 'text', width: 1.5, dashes: undefined },
 } as const;
 
-export type LevelLineKind = keyof typeof LINE_STYLES;
+type LevelLineKind = keyof typeof LINE_STYLES;
 
 interface LevelLineProps {
   kind: LevelLineKind;
@@ -32,4 +35,9 @@ export function LevelLine({ kind, x1, x2, y }: LevelLineProps) {
       strokeDasharray={dashes}
     />
   );
+}
+
+/** The swatch of a LegendItem. */
+export function LineSwatch({ kind }: { kind: LevelLineKind }) {
+  return <LevelLine kind={kind} x1={0} x2={SWATCH_SIZE} y={SWATCH_SIZE / 2} />;
 }

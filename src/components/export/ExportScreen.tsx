@@ -1,23 +1,25 @@
 import { useIsFocused } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { NavBar, NavBarButton, Screen, SegmentedControl } from '@/components/ui';
+import { EmptyState, NavBar, NavBarButton, Screen, SegmentedControl } from '@/components/ui';
 import { type InitialSelection, useExportRequest } from '@/hooks/useExportRequest';
 import { useExportTask } from '@/hooks/useExportTask';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { useReportPreview } from '@/hooks/useReportPreview';
 import type { ExportChoices } from '@/lib/export/export-choices';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { CsvSheet } from './CsvSheet';
 import { ExportFooter } from './ExportFooter';
 import { MeasurementPicker } from './MeasurementPicker';
 import { PreviewPane } from './PreviewPane';
 import { ReadinessList } from './ReadinessList';
+import { ReportPages } from './ReportPages';
 import { TemplatePicker } from './TemplatePicker';
 
 const VIEWS = ['contents', 'preview'] as const;
@@ -32,26 +34,26 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
   const { runGated } = usePremiumGate();
   const [view, setView] = useState<(typeof VIEWS)[number]>('contents');
   const [isCsvSheetOpen, setIsCsvSheetOpen] = useState(false);
   const { request, concerns, ...actions } = useExportRequest(choices, initial);
-  const showsPreview = isWide || view === 'preview';
-  const preview = useReportPreview(request, showsPreview && isFocused);
+  const isContentsShown = isWide || view === 'contents';
+  const isPreviewShown = isWide || view === 'preview';
+  const preview = useReportPreview(request, isPreviewShown && isFocused);
   const task = useExportTask();
   const contentsRef = useRef<ScrollView>(null);
   const hasSelection = request.measurements.length > 0;
 
-  const concernsButton = concerns.length > 0 && (isWide || view === 'contents') && (
+  const concernsButton = concerns.length > 0 && isContentsShown && (
     <NavBarButton
-      icon={TriangleAlert}
-      label={String(concerns.length)}
-      aria-label={t('exporting.readiness.concernCount', { count: concerns.length })}
-      onPress={() => contentsRef.current?.scrollToEnd()}
+      label={t('exporting.readiness.concernCount', { count: concerns.length })}
+      onPress={() => contentsRef.current?.scrollToEnd({ animated: !isMotionReduced })}
     />
   );
 
-  const isPreviewCurrent = showsPreview && preview.query.isSuccess && !preview.query.isFetching;
+  const isPreviewCurrent = isPreviewShown && preview.query.isSuccess && !preview.query.isFetching;
   const footer = (
     <ExportFooter
       task={task}
@@ -80,7 +82,7 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
         </View>
       )}
       <View style={styles.panes}>
-        {(isWide || view === 'contents') && (
+        {isContentsShown && (
           <ScrollView
             ref={contentsRef}
             style={isWide && styles.sidebar}
@@ -101,8 +103,18 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
             {hasSelection && <ReadinessList concerns={concerns} units={choices.units} />}
           </ScrollView>
         )}
-        {showsPreview && (
-          <PreviewPane preview={preview} hasSelection={hasSelection} isInset={isWide} />
+        {isPreviewShown && (
+          <PreviewPane>
+            {hasSelection ? (
+              <ReportPages preview={preview} />
+            ) : (
+              <EmptyState
+                icon={FileText}
+                title={t('exporting.preview.emptyTitle')}
+                message={t('exporting.preview.emptyMessage')}
+              />
+            )}
+          </PreviewPane>
         )}
       </View>
       <CsvSheet
@@ -121,6 +133,6 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
 const styles = StyleSheet.create({
   viewSwitch: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   panes: { flex: 1, flexDirection: 'row' },
-  sidebar: { flexGrow: 0, flexShrink: 0, width: 390 },
+  sidebar: { flexGrow: 0, flexShrink: 0, width: sizes.sidebar },
   contents: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 });

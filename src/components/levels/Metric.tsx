@@ -79,12 +79,16 @@ export function MetricGrid({ columnCount = 4, children }: MetricGridProps) {
   const width = `${100 / (fontScale > REFLOW_FONT_SCALE ? 2 : columnCount)}%` as const;
   return (
     <View style={styles.grid}>
-      {Children.map(children, (child) => child && <View style={{ width }}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, { width }]}>{child}</View>,
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  cell: { paddingRight: spacing.xs },
   unit: { flexShrink: 0, fontWeight: '500' },
 });

@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { MEDIA_ICONS } from '@/components/charts/HistoryPlot';
 import { HistorySpan } from '@/components/charts/HistorySpan';
+import { MEDIA_ICONS } from '@/components/timeline/media-icons';
 import { Icon } from '@/components/ui';
 import type { LiveGeometry } from '@/core/charts/live-geometry';
 import { MARKER_ICON_SIZE } from '@/core/charts/time-history-geometry';

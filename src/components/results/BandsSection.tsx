@@ -3,9 +3,9 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BandChart } from '@/components/charts/BandChart';
+import { BAND_CHART_HEIGHT, BandChart } from '@/components/charts/BandChart';
+import { BandUnitItem } from '@/components/charts/Legend';
 import { TonePill } from '@/components/charts/TonePill';
-import { LevelSymbol } from '@/components/levels';
 import {
   Card,
   ListGroup,
@@ -22,7 +22,6 @@ import { usePremiumGate } from '@/hooks/usePremiumGate';
 
 import { BandTable } from './BandTable';
 
-const CHART_HEIGHT = 160;
 const VIEWS = ['chart', 'table'] as const;
 
 export function BandsSection({ measurement }: { measurement: Measurement }) {
@@ -69,7 +68,7 @@ function BandsCard({ bands, isLowerBound }: { bands: BandLevel[]; isLowerBound: 
         onChange={setView}
       />
       {view === 'chart' ? (
-        <BandChart bands={bands} tonesHz={tonesHz} height={CHART_HEIGHT} />
+        <BandChart bands={bands} tonesHz={tonesHz} height={BAND_CHART_HEIGHT} />
       ) : (
         <BandTable bands={bands} tonesHz={tonesHz} isLowerBound={isLowerBound} />
       )}
@@ -80,12 +79,7 @@ function BandsCard({ bands, isLowerBound }: { bands: BandLevel[]; isLowerBound: 
             {t('results.bands.noTones')}
           </Text>
         )}
-        <Row gap="xs" align="baseline">
-          <LevelSymbol subscript="Zeq" variant="caption" />
-          <Text variant="caption" color="textMuted">
-            {t('results.bands.unit')}
-          </Text>
-        </Row>
+        <BandUnitItem />
       </Row>
     </Card>
   );

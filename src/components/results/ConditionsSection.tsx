@@ -1,11 +1,13 @@
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, ListGroup, ListRow, Row, Section, Text } from '@/components/ui';
 import type { Metadata } from '@/core/records';
 import { formatQuantity } from '@/core/units';
 import { useSettings } from '@/hooks/useSettings';
 import { QUANTITY_FIELD_NAMES, QUANTITY_FIELDS } from '@/lib/measurements/quantity-fields';
+import { spacing } from '@/theme';
 
 export function ConditionsSection({ metadata, onEdit }: { metadata: Metadata; onEdit(): void }) {
   const { t } = useTranslation();
@@ -38,13 +40,9 @@ export function ConditionsSection({ metadata, onEdit }: { metadata: Metadata; on
       ) : (
         <Card>
           {facts.map(({ name, text }) => (
-            <Row key={name} accessible gap="lg" align="flex-start" justify="space-between">
+            <Row key={name} accessible isWrapping justify="space-between" style={styles.fact}>
               <Text color="textMuted">{t(`edit.fields.${name}`)}</Text>
-              <Column isFlexible>
-                <Text variant="bodyStrong" align="right">
-                  {text}
-                </Text>
-              </Column>
+              <Text variant="bodyStrong">{text}</Text>
             </Row>
           ))}
           {metadata.freeText ? (
@@ -58,3 +56,5 @@ export function ConditionsSection({ metadata, onEdit }: { metadata: Metadata; on
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ fact: { rowGap: spacing.xxs } });

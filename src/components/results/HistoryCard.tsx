@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { createCursorTool } from '@/components/charts/chart-tool';
 import { HistoryChart } from '@/components/charts/HistoryChart';
 import { Card } from '@/components/ui';
@@ -16,7 +18,7 @@ interface HistoryCardProps {
 export function HistoryCard({ measurement, sampleHistory, viewport }: HistoryCardProps) {
   const history = useVisibleHistory(measurement.id, sampleHistory, viewport);
   return (
-    <Card>
+    <Card style={styles.card}>
       <HistoryChart
         measurement={measurement}
         overview={sampleHistory.overview}
@@ -31,3 +33,5 @@ export function HistoryCard({ measurement, sampleHistory, viewport }: HistoryCar
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

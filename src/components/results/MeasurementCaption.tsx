@@ -16,12 +16,11 @@ interface MeasurementCaptionProps {
 export function MeasurementCaption({ measurement, detail, children }: MeasurementCaptionProps) {
   return (
     <Column gap="xxs">
-      <Row align="flex-start" justify="space-between">
-        <Column isFlexible>
-          <Text role="heading" variant="rowTitle">
-            {measurement.name}
-          </Text>
-        </Column>
+      {/* A name that does not fit beside the badge takes the whole width above it. */}
+      <Row isWrapping justify="space-between" gap="xs">
+        <Text role="heading" variant="rowTitle">
+          {measurement.name}
+        </Text>
         <DeviceClassBadge deviceClass={measurement.deviceClass} />
       </Row>
       <Text variant="caption" color="textMuted">

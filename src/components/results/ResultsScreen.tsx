@@ -55,8 +55,8 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
         <SplitView
           start={<SummaryCard measurement={measurement} />}
           end={
-            <View ref={historyFrameRef} collapsable={false}>
-              <HistorySection ref={historyRef} measurement={measurement} />
+            <View ref={historyFrameRef} collapsable={false} style={styles.history}>
+              <HistorySection ref={historyRef} measurement={measurement} style={styles.history} />
             </View>
           }
         />
@@ -81,4 +81,8 @@ export function ResultsScreen({ measurement }: { measurement: Measurement }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  // Beside the summary, the chart grows to the summary's height.
+  history: { flexGrow: 1 },
+});

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { LevelMetric, Metric, MetricGrid } from '@/components/levels';
-import { Column } from '@/components/ui';
 import { formatElapsed } from '@/core/format/durations';
 import { getSelectedLevels, getSummaryLevels } from '@/core/format/level-symbols';
 import type { Measurement } from '@/core/records';
-import { spacing } from '@/theme';
 
 const MIN_FOUR_COLUMN_WINDOW_WIDTH = 360;
 // From one hour the duration has the form h:mm:ss.
@@ -15,7 +13,7 @@ const LONG_DURATION_S = 3600;
 /** The summary below LAeq, and the values of the selected weightings. */
 export function SummaryMetrics({ measurement }: { measurement: Measurement }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { results, durationS, overloadCount } = measurement;
   const [, ...summaryLevels] = getSummaryLevels(results);
   const levels = [...summaryLevels, ...getSelectedLevels(measurement, results?.selected)].map(
@@ -35,15 +33,13 @@ export function SummaryMetrics({ measurement }: { measurement: Measurement }) {
   );
 
   const hasLongValues = results?.isLowerBound || durationS >= LONG_DURATION_S;
-  if (hasLongValues || width < MIN_FOUR_COLUMN_WINDOW_WIDTH) {
+  if (hasLongValues || width / fontScale < MIN_FOUR_COLUMN_WINDOW_WIDTH) {
     return (
-      <Column gap="md">
-        <MetricGrid columnCount={3}>{levels}</MetricGrid>
-        <View style={styles.lastRow}>
-          <View style={styles.overloads}>{overloads}</View>
-          <Column isFlexible>{duration}</Column>
-        </View>
-      </Column>
+      <MetricGrid columnCount={3}>
+        {levels}
+        {duration}
+        {overloads}
+      </MetricGrid>
     );
   }
   return (
@@ -56,9 +52,3 @@ export function SummaryMetrics({ measurement }: { measurement: Measurement }) {
     </MetricGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  lastRow: { flexDirection: 'row' },
-  // One grid column, which leaves two for "24:00:00".
-  overloads: { minWidth: '33.3%', paddingRight: spacing.md },
-});

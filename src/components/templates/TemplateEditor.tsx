@@ -19,7 +19,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useLogoCleanup, useTemplateForm } from '@/hooks/useTemplateForm';
 import { useDuplicateTemplate, useTemplateGate, useUpdateTemplate } from '@/hooks/useTemplates';
 import { showToast } from '@/lib/toast';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { TemplateFields } from './TemplateFields';
 import { TemplatePreview } from './TemplatePreview';
@@ -110,7 +110,7 @@ export function TemplateEditor({ template }: { template: ReportTemplate }) {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  sidebar: { flexGrow: 0, flexShrink: 0, width: 390 },
+  sidebar: { flexGrow: 0, flexShrink: 0, width: sizes.sidebar },
   hidden: { display: 'none' },
   fields: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
 });

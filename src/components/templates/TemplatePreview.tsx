@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
 
 import { PreviewPane } from '@/components/export/PreviewPane';
-import { Column, EmptyState, ErrorState, Text } from '@/components/ui';
+import { ReportPages } from '@/components/export/ReportPages';
+import { EmptyState, ErrorState, Text } from '@/components/ui';
 import type { ReportTemplate } from '@/core/records';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useReportPreview } from '@/hooks/useReportPreview';
 import type { TemplateFormControl } from '@/hooks/useTemplateForm';
 import { usePreviewSelection } from '@/hooks/useTemplates';
@@ -21,7 +21,6 @@ const TYPING_DEBOUNCE_MS = 500;
 
 function DraftReport({ request }: { request: ReportRequest }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const preview = useReportPreview(request, useIsFocused());
   return (
     <>
@@ -34,7 +33,7 @@ function DraftReport({ request }: { request: ReportRequest }) {
       >
         {t('templates.preview.source', { name: request.measurements[0].name })}
       </Text>
-      <PreviewPane preview={preview} hasSelection isInset={isWide} />
+      <ReportPages preview={preview} />
     </>
   );
 }
@@ -68,7 +67,7 @@ export function TemplatePreview({ template, control, onClose }: TemplatePreviewP
   }, [onClose, isFocused]);
 
   return (
-    <Column isFlexible>
+    <PreviewPane>
       {selection.isError && <ErrorState error={selection.error} onRetry={selection.refetch} />}
       {selection.isSuccess &&
         (selection.data ? (
@@ -82,7 +81,7 @@ export function TemplatePreview({ template, control, onClose }: TemplatePreviewP
             message={t('templates.preview.emptyMessage')}
           />
         ))}
-    </Column>
+    </PreviewPane>
   );
 }
 

@@ -4,11 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaSheet } from '@/components/capture/MediaSheet';
-import { MEDIA_ICONS } from '@/components/charts/HistoryPlot';
 import { ActionSheet, Button, Column, EqualRow, type MenuAction } from '@/components/ui';
 import type { Measurement, MediaItem } from '@/core/records';
 import { useMediaCapture } from '@/hooks/useMedia';
 import { useMeasurementInProgress } from '@/hooks/useRecorder';
+
+import { MEDIA_ICONS } from './media-icons';
 
 /** Adds a photo or a note to a measurement that has ended. */
 export function AddMediaButtons({ measurement }: { measurement: Measurement }) {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +37,7 @@ export function Timeline({ measurement, footnote, onSelectOffset }: TimelineProp
             )}
             <ListGroup>
               {items.length === 0 && (
-                <ListRow title={t('capture.timeline.emptyTitle')} titleColor="textMuted" />
+                <ListRow icon={ImageOff} title={t('capture.timeline.emptyTitle')} />
               )}
               {items.slice(0, MAX_ROW_COUNT).map((item) => (
                 <TimelineRow

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MEDIA_ICONS } from '@/components/charts/HistoryPlot';
 import { Column, IconBadge, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { formatElapsed } from '@/core/format/durations';
 import type { SiteClock } from '@/core/format/times';
@@ -16,7 +15,11 @@ import { getMediaText } from '@/lib/media/media-form';
 import { describeMediaOrigin } from '@/lib/media/media-text';
 import { radii, sizes, spacing } from '@/theme';
 
-const THUMBNAIL_SIZE = 56;
+import { MEDIA_ICONS } from './media-icons';
+
+// Shared by thumbnails and badges, so that the text of every row starts in one column.
+const THUMBNAIL_SIZE = sizes.touchTarget;
+const ROW_PADDING = 10;
 
 interface TimelineRowProps {
   siteClock: SiteClock;
@@ -30,7 +33,11 @@ export function TimelineRow(props: TimelineRowProps) {
   const { type } = props.item;
   if (type === 'photo') return <PhotoRow {...props} />;
   const badge = (
-    <IconBadge icon={MEDIA_ICONS[type]} tone={type === 'note' ? 'neutral' : 'accent'} />
+    <IconBadge
+      icon={MEDIA_ICONS[type]}
+      tone={type === 'note' ? 'neutral' : 'accent'}
+      size={THUMBNAIL_SIZE}
+    />
   );
   return <RowLayout {...props} badge={badge} />;
 }
@@ -88,30 +95,30 @@ function RowLayout({
         style={styles.body}
       >
         {badge}
-        <Column isFlexible>
-          <Row align="baseline" justify="space-between">
-            <Text variant="bodyStrong" numberOfLines={3} style={styles.title}>
-              {text ?? kind}
-            </Text>
-            <Text variant="caption" color="textMuted" style={styles.offset}>
-              {offset}
-            </Text>
-          </Row>
+        <Column isFlexible gap="xxs">
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {text ?? kind}
+          </Text>
           {warning ? (
             <Text variant="captionStrong" color="warning">
               {warning}
             </Text>
           ) : null}
-          {details.map((detail) => (
-            <Text key={detail} variant="caption" color="textMuted">
-              {detail}
-            </Text>
-          ))}
+          <Row isWrapping style={styles.details}>
+            {details.map((detail) => (
+              <Text key={detail} variant="caption" color="textMuted">
+                {detail}
+              </Text>
+            ))}
+          </Row>
         </Column>
+        <Text variant="caption" color="textMuted" style={styles.offset}>
+          {offset}
+        </Text>
       </Touchable>
       <IconButton
         icon={Pencil}
-        iconSize={16}
+        iconSize={18}
         color="textMuted"
         label={t(`capture.timeline.edit.${item.type}`, { offset })}
         onPress={() => onEdit(item)}
@@ -122,17 +129,18 @@ function RowLayout({
 
 const styles = StyleSheet.create({
   row: { gap: 0, marginRight: -spacing.md },
-  thumbnailButton: { marginRight: spacing.md, marginVertical: spacing.sm },
+  thumbnailButton: { marginRight: spacing.md },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.badge },
   body: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.touchTarget + spacing.md,
+    minHeight: THUMBNAIL_SIZE + 2 * ROW_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: ROW_PADDING,
   },
   title: { minWidth: 0 },
+  details: { rowGap: 0 },
   offset: { flexShrink: 0 },
 });

@@ -2,10 +2,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { MediaSheet } from '@/components/capture/MediaSheet';
 import { HistorySection, type HistorySectionHandle } from '@/components/results/HistorySection';
-import { Column, Divider, EmptyState, NavBar, Screen } from '@/components/ui';
+import { Card, Column, Divider, EmptyState, NavBar, Screen } from '@/components/ui';
 import type { Measurement, MediaItem } from '@/core/records';
 import { useIsWide } from '@/hooks/useIsWide';
 import { spacing } from '@/theme';
@@ -25,6 +26,7 @@ interface TimelineScreenProps {
 export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isMotionReduced = useReducedMotion();
   const { height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<MediaItem>>(null);
   const historyRef = useRef<HistorySectionHandle>(null);
@@ -35,8 +37,31 @@ export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
 
   function showOffset(offsetS: number) {
     historyRef.current?.showOffset(offsetS);
-    if (!isChartPinned) listRef.current?.scrollToOffset({ offset: 0 });
+    if (!isChartPinned) listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }
+
+  const list = (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={({ type }) => type}
+      renderItem={({ item }) => (
+        <TimelineRow
+          siteClock={measurement}
+          item={item}
+          onSelectOffset={showOffset}
+          onEdit={setEditedItem}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={isChartPinned ? null : <View style={styles.header}>{chart}</View>}
+      ListEmptyComponent={<EmptyState title={t('capture.timeline.emptyTitle')} />}
+      // The default anchors the first visible row, which hides a row inserted above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.gutter}
+    />
+  );
 
   return (
     <Screen
@@ -45,35 +70,20 @@ export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
       header={<NavBar title={t('capture.timeline.title')} />}
       footer={<AddMediaButtons measurement={measurement} />}
     >
-      <Column isFlexible gap="sm" style={isWide && styles.sideBySide}>
-        {isChartPinned && (
-          <Column isFlexible={isWide} style={styles.gutter}>
-            {chart}
-          </Column>
-        )}
-        <Column isFlexible>
-          <FlashList
-            ref={listRef}
-            data={items}
-            keyExtractor={({ id }) => id}
-            getItemType={({ type }) => type}
-            renderItem={({ item }) => (
-              <TimelineRow
-                siteClock={measurement}
-                item={item}
-                onSelectOffset={showOffset}
-                onEdit={setEditedItem}
-              />
-            )}
-            ItemSeparatorComponent={Divider}
-            ListHeaderComponent={isChartPinned ? null : <View style={styles.header}>{chart}</View>}
-            ListEmptyComponent={<EmptyState title={t('capture.timeline.emptyTitle')} />}
-            // The default anchors the first visible row, which hides a row inserted above it.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.gutter}
-          />
+      {isChartPinned ? (
+        <Column
+          isFlexible
+          gap={isWide ? 'xl' : 'md'}
+          style={[styles.panes, isWide && styles.sideBySide]}
+        >
+          <Column isFlexible={isWide}>{chart}</Column>
+          <Card isPadded={false} style={styles.listCard}>
+            {list}
+          </Card>
         </Column>
-      </Column>
+      ) : (
+        list
+      )}
       {editedItem && (
         <MediaSheet
           measurement={measurement}
@@ -86,6 +96,8 @@ export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
 }
 
 const styles = StyleSheet.create({
+  panes: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  listCard: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   gutter: { paddingHorizontal: spacing.lg },
   header: { paddingBottom: spacing.sm },

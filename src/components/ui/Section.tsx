@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -11,12 +11,13 @@ interface SectionProps {
   title: string;
   accessory?: ReactNode;
   footnote?: string;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function Section({ title, accessory, footnote, children }: SectionProps) {
+export function Section({ title, accessory, footnote, style, children }: SectionProps) {
   return (
-    <Column gap="sm" style={styles.section}>
+    <Column gap="sm" style={[styles.section, style]}>
       <Row justify="space-between" style={styles.inset}>
         <Text role="heading" variant="label" color="textMuted">
           {title}

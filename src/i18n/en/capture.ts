@@ -26,7 +26,7 @@ export const capture = {
     noteRequired: 'Type a note',
     time: 'Elapsed time',
     timeHint: 'Where it appears on the chart, from {{from}} to {{to}}.',
-    ended: 'The measurement has ended. You can still save this.',
+    ended: 'The measurement has ended. You can still save.',
   },
   deletion: {
     actions: { photo: 'Delete photo', note: 'Delete note', marker: 'Delete mark' },

@@ -4,16 +4,18 @@ export const charts = {
     tones: 'Prominent tones at {{frequencies}} hertz.',
     residual: 'Highest band of the residual sound {{frequency}} hertz, {{level}} decibels.',
     empty: 'Third-octave band chart. No data.',
+    unit: 'in dB',
   },
   history: {
-    summary: 'Time history from {{from}} to {{to}}, between {{min}} and {{max}} decibels.',
+    summary:
+      'Time history from {{from}} to {{to}}, between {{min}} and {{max}} decibels, highest at {{peakTime}}.',
     empty: 'Time history from {{from}} to {{to}}. No data.',
     noSamples: 'The measurement ended before any level was recorded.',
     loading: 'Reading the time history',
     unavailable: 'Time history not available',
   },
   sampleFile: {
-    missing: 'The level recording is missing from this phone. The saved results are unchanged.',
+    missing: 'The level recording is missing from this device. The saved results are unchanged.',
     foreign: 'The level recording is damaged. The saved results are unchanged.',
     newerFormat: 'The level recording was made by a newer version of Levelbook. Update the app.',
   },

@@ -13,8 +13,8 @@ export const edit = {
     freeText: 'Remarks',
     limitDb: 'Limit',
   },
-  limitHint: 'Compared with the A-weighted equivalent level',
-  heightHint: 'Height is that of the microphone above the ground.',
+  limitHint: 'For the A-weighted equivalent level',
+  heightHint: 'Height is from the ground to the microphone.',
   ranges: {
     title: 'Excluded ranges',
     hint: 'Drag across to exclude',

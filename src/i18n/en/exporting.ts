@@ -12,7 +12,7 @@ export const exporting = {
     title: 'Template',
     descriptions: {
       short: 'Levels, chart, position and calibration',
-      full: 'Cover, bands, photos and every other section',
+      full: 'Every section, with bands and photos',
     },
     custom_one: 'Your template, {{count}} section',
     custom_other: 'Your template, {{count}} sections',
@@ -32,9 +32,8 @@ export const exporting = {
   },
   readiness: {
     title: 'Ready to report?',
-    concernCount_one: '{{count}} point to review',
-    concernCount_other: '{{count}} points to review',
-    ready: 'Ready to report',
+    concernCount: '{{count}} to review',
+    ready: 'Nothing to review',
     readyDetail: 'No drift, overload, strong wind or missing conditions',
     footnote: 'A reviewer may ask about these. You can share the report as it is.',
     measurementCount: '{{count}} measurements',
@@ -52,7 +51,7 @@ export const exporting = {
   preview: {
     preparing: 'Preparing the preview',
     emptyTitle: 'Nothing to preview',
-    emptyMessage: 'The report appears here once a measurement is selected.',
+    emptyMessage: 'Select a measurement to see its report.',
     errorTitle: 'Could not prepare the report',
   },
   progress: {

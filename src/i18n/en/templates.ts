@@ -21,7 +21,7 @@ export const templates = {
   headerPlaceholder: 'Your company',
   readOnly: {
     builtIn: 'Built-in templates cannot be changed. Duplicate this one to make it your own.',
-    locked: 'Editing and using your own templates needs Premium. This one is kept as it is.',
+    locked: 'Your template is kept. Editing or using it needs Premium.',
     unlock: 'See Premium',
   },
   logo: {
@@ -62,6 +62,6 @@ export const templates = {
     open: 'Preview',
     source: 'Latest measurement: {{name}}',
     emptyTitle: 'Nothing to preview yet',
-    emptyMessage: 'The preview uses your latest measurement. Take one, then look again.',
+    emptyMessage: 'Take a measurement to see it in this template.',
   },
 } as const;
