@@ -71,7 +71,7 @@ function renderMeasurement(entry: ReportEntry, report: ReportData): Html {
   // A measurement without these fits one page and is kept on it. A longer one follows the one
   // before, since starting a new page would leave the last page of each nearly empty.
   const isLong = Boolean(entry.mediaItems.length || entry.intervals || entry.sourceAssessment);
-  return html`<article class="${!isLong && report.entries.length > 1 && 'unbroken'}">
+  return html`<article class="${!isLong && report.entries.length > 1 && 'short'}">
     <div class="unbroken">${renderMeasurementHeading(entry)}${renderSections(leadingKeys)}</div>
     ${renderExclusions(entry)} ${renderLimit(entry)} ${renderSourceAssessment(entry)}
     ${renderSections(keys.slice(leadingKeys.length))}

@@ -26,6 +26,8 @@ tr { display: flex; }
   main, tbody { display: table-row-group; }
   footer { display: table-footer-group; }
   .page-start { display: none; }
+  .first-page { min-height: var(--first-page-height); }
+  article.short { break-inside: avoid; }
 }
 `;
 
@@ -136,7 +138,7 @@ function getPageCss({ widthPt, heightPt, marginsPt }: PageLayout, footerText: st
   // A forced break after .first-page would leave a page nearly empty when it runs over.
   const firstPageHeightPt = heightPt - marginsPt.top - marginsPt.bottom - FIRST_PAGE_ALLOWANCE_PT;
   return `
-.first-page { min-height: ${firstPageHeightPt}pt; }
+:root { --first-page-height: ${firstPageHeightPt}pt; }
 @page { size: ${widthPt}pt ${heightPt}pt; margin: ${margins};
   @bottom-left { content: ${quoteCssString(footerText)}; ${marginBoxStyle} }
   @bottom-right { content: ${quoteCssString(`${t('report.page')} `)} counter(page) ' / ' counter(pages);
