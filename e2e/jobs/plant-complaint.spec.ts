@@ -78,7 +78,7 @@ test('reports a night-time plant complaint from a fresh install', async ({ app }
   await saveCalibration(app, 93.7);
   await assessPlant(app);
   await app.pressButton('Export');
-  await expect(app.getText(/^Ready to report$/)).toBeVisible();
+  await expect(app.getText('Nothing to review')).toBeVisible();
 
   const text = (await shareReportPages(app)).join(' ');
 
