@@ -1,3 +1,4 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { Stack } from 'expo-router';
 
 import { MeasurementBanner } from '@/components/live/MeasurementBanner';
@@ -16,14 +17,15 @@ const SCREEN_OPTIONS = {
 const SCREEN_BANNER = <MeasurementBanner />;
 
 export default function RootLayout() {
+  const modalOptions = { animation: useReducedMotion() ? 'fade' : 'slide_from_bottom' } as const;
   return (
     <NavigationTheme>
       <SheetProvider>
         <ScreenBannerContext value={SCREEN_BANNER}>
           <Stack screenOptions={SCREEN_OPTIONS}>
             <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="live" options={{ animation: 'slide_from_bottom' }} />
-            <Stack.Screen name="subscription" options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen name="live" options={modalOptions} />
+            <Stack.Screen name="subscription" options={modalOptions} />
           </Stack>
         </ScreenBannerContext>
       </SheetProvider>

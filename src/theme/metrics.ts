@@ -11,6 +11,8 @@ export const sizes = {
   /** From this window width a screen has two columns. */
   wideBreakpoint: 720,
   sidebar: 390,
+  /** Below this window height a screen leaves out decoration. */
+  shortBreakpoint: 480,
   narrowContent: 640,
   wideContent: 1200,
 } as const;

@@ -4,6 +4,7 @@ export const typography = {
   displayLarge: { fontSize: 152, lineHeight: 160, fontWeight: '500', letterSpacing: -5 },
   display: { fontSize: 96, lineHeight: 104, fontWeight: '500', letterSpacing: -3 },
   hero: { fontSize: 64, lineHeight: 72, fontWeight: '500', letterSpacing: -2 },
+  metricLarge: { fontSize: 34, lineHeight: 40, fontWeight: '600', letterSpacing: -0.6 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },
   metric: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '600', letterSpacing: -0.3 },

@@ -10,9 +10,18 @@ export const DEVICE_CLASS_TONES: Record<DeviceClass, Tone> = {
   indicative: 'warning',
 };
 
-export function DeviceClassBadge({ deviceClass }: { deviceClass: DeviceClass }) {
+interface DeviceClassBadgeProps {
+  deviceClass: DeviceClass;
+  isDense?: boolean;
+}
+
+export function DeviceClassBadge({ deviceClass, isDense }: DeviceClassBadgeProps) {
   const { t } = useTranslation();
   return (
-    <Pill label={t(`levels.deviceClass.${deviceClass}`)} tone={DEVICE_CLASS_TONES[deviceClass]} />
+    <Pill
+      label={t(`levels.deviceClass.${deviceClass}`)}
+      tone={DEVICE_CLASS_TONES[deviceClass]}
+      isDense={isDense}
+    />
   );
 }

@@ -1,9 +1,10 @@
+import { useFontScale } from '@/hooks/useFontScale';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { LevelSubscript } from '@/core/format/level-symbols';
 import { getSpokenLevelName } from '@/i18n/spoken-levels';
-import { type ColorName, type TextVariant, typography } from '@/theme';
+import { type ColorName, getMaxFontScale, type TextVariant, typography } from '@/theme';
 
 const SUBSCRIPT_SCALE = 0.75;
 const MIN_SUBSCRIPT_FONT_SIZE = 10;
@@ -15,6 +16,7 @@ interface LevelSymbolProps {
   subscript: LevelSubscript;
   variant?: TextVariant;
   color?: ColorName;
+  maxFontScale?: number;
 }
 
 /** An L with its subscript, spoken in full. Place it in a Row, not inside a Text. */
@@ -22,20 +24,21 @@ export function LevelSymbol({
   subscript,
   variant = 'captionStrong',
   color = 'textMuted',
+  maxFontScale = getMaxFontScale(variant),
 }: LevelSymbolProps) {
+  const fontScale = useFontScale(maxFontScale);
+  const textProps = { variant, color, maxFontSizeMultiplier: maxFontScale };
   const { fontSize } = typography[variant];
   const subscriptFontSize = Math.max(fontSize * SUBSCRIPT_SCALE, MIN_SUBSCRIPT_FONT_SIZE);
   const subscriptStyle = {
     fontSize: subscriptFontSize,
     lineHeight: Math.round(subscriptFontSize * SUBSCRIPT_LINE_HEIGHT_EM),
-    top: fontSize * SUBSCRIPT_DROP_EM,
+    top: fontSize * fontScale * SUBSCRIPT_DROP_EM,
   };
   return (
     <View accessible role="img" aria-label={getSpokenLevelName(subscript)} style={styles.symbol}>
-      <Text variant={variant} color={color}>
-        L
-      </Text>
-      <Text variant={variant} color={color} style={subscriptStyle}>
+      <Text {...textProps}>L</Text>
+      <Text {...textProps} style={subscriptStyle}>
         {subscript}
       </Text>
     </View>

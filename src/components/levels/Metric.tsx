@@ -36,7 +36,7 @@ interface LevelMetricProps extends LabelledLevel {
   isLowerBound?: boolean;
   color?: ColorName;
   /** From 'hero' up, the unit is shown too. */
-  size?: 'heading' | 'metric' | 'hero' | 'display' | 'displayLarge';
+  size?: 'heading' | 'metric' | 'metricLarge' | 'hero' | 'display' | 'displayLarge';
 }
 
 /** A level symbol above its value. */
@@ -49,6 +49,7 @@ export function LevelMetric({
 }: LevelMetricProps) {
   const { t } = useTranslation();
   const isLarge = size !== 'heading' && size !== 'metric';
+  const hasUnit = isLarge && size !== 'metricLarge';
   return (
     <Column accessible aria-label={getSpokenLevel(subscript, levelDb, isLowerBound)} gap="xxs">
       <View aria-hidden>
@@ -58,7 +59,7 @@ export function LevelMetric({
         <Text variant={size} color={color} numberOfLines={1} adjustsFontSizeToFit>
           {formatLevel(levelDb, isLowerBound)}
         </Text>
-        {isLarge && (
+        {hasUnit && (
           <Text variant="heading" color="textMuted" style={styles.unit}>
             {t('levels.decibelSymbol')}
           </Text>

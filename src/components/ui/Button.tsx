@@ -54,6 +54,7 @@ export function Button({
     <Touchable
       aria-label={isLocked ? t('common.premiumLabel', { label }) : label}
       aria-busy={isBusy}
+      isDimmed={props.isDisabled && !isBusy}
       onPress={isBusy ? undefined : onPress}
       style={[styles.button, styles[size], styles[variant], style]}
       {...props}

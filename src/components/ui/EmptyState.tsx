@@ -1,3 +1,4 @@
+import { useIsShort } from '@/hooks/useIsShort';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -34,9 +35,11 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps) {
+  const isShort = useIsShort();
+  const picture = illustration ?? (icon && <IconBadge icon={icon} tone={tone} size={64} />);
   return (
     <Column align="center" justify="center" gap="xl" style={styles.container}>
-      {illustration ?? (icon && <IconBadge icon={icon} tone={tone} size={64} />)}
+      {!isShort && picture}
       <Column gap="sm" style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}

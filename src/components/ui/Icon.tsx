@@ -1,8 +1,16 @@
+import { useFontScale } from '@/hooks/useFontScale';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/providers/ThemeProvider';
-import { type ColorName, radii, type Tone } from '@/theme';
+import {
+  getMaxFontScale,
+  type TextVariant,
+  typography,
+  type ColorName,
+  radii,
+  type Tone,
+} from '@/theme';
 
 /** The default export of lucide-react-native/icons/<name>. */
 export type IconComponent = ComponentType<{ size?: number; color?: string; strokeWidth?: number }>;
@@ -19,6 +27,16 @@ export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
+    </View>
+  );
+}
+
+/** An icon centred on the first line of the text beside it, at any text size. */
+export function LeadingIcon({ textVariant, ...props }: IconProps & { textVariant: TextVariant }) {
+  const height = typography[textVariant].lineHeight * useFontScale(getMaxFontScale(textVariant));
+  return (
+    <View style={{ height, justifyContent: 'center' }}>
+      <Icon {...props} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconComponent } from './Icon';
+import { type IconComponent, LeadingIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -14,9 +14,7 @@ interface IconLabelProps {
 export function IconLabel({ icon, label, numberOfLines }: IconLabelProps) {
   return (
     <Row align="flex-start" style={styles.row}>
-      <Row style={styles.icon}>
-        <Icon icon={icon} size={14} color="textMuted" />
-      </Row>
+      <LeadingIcon icon={icon} size={14} color="textMuted" textVariant="caption" />
       <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
         {label}
       </Text>
@@ -24,4 +22,4 @@ export function IconLabel({ icon, label, numberOfLines }: IconLabelProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexShrink: 1, gap: 6 }, icon: { paddingTop: 1 } });
+const styles = StyleSheet.create({ row: { flexShrink: 1, gap: 6 } });

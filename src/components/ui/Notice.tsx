@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/providers/ThemeProvider';
 import { radii, sizes, spacing, type Tone } from '@/theme';
 
-import { Icon, type IconComponent } from './Icon';
+import { type IconComponent, LeadingIcon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,7 +34,7 @@ export function Notice({ tone = 'warning', icon, title, message, action }: Notic
   const isAlert = tone === 'warning' || tone === 'danger';
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon icon={icon ?? TONE_ICONS[tone]} color={tone} />
+      <LeadingIcon icon={icon ?? TONE_ICONS[tone]} color={tone} textVariant="body" />
       <Column isFlexible>
         <Column accessible role={isAlert ? 'alert' : undefined} aria-live="polite" gap="xxs">
           {title ? (

@@ -13,21 +13,25 @@ interface PillProps {
   icon?: IconComponent;
   /** Set to false when label holds a unit or a symbol. */
   isUppercase?: boolean;
+  /** Leaves out the dot and grows less with the text size, to fit a row of pills on one line. */
+  isDense?: boolean;
 }
 
-export function Pill({ label, tone = 'neutral', icon, isUppercase = true }: PillProps) {
+export function Pill({ label, tone = 'neutral', icon, isUppercase = true, isDense }: PillProps) {
   const colors = useColors();
-  const hasDot = !icon && tone !== 'neutral';
+  const hasDot = !icon && !isDense && tone !== 'neutral';
   return (
     // The outer row keeps the pill at its own width inside a column.
     <View style={styles.container}>
-      <View style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <View
+        style={[styles.pill, isDense && styles.dense, { backgroundColor: colors[`${tone}Tint`] }]}
+      >
         {icon && <Icon icon={icon} size={12} color={tone} />}
         {hasDot && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
         <Text
           variant={isUppercase ? 'label' : 'captionStrong'}
           color={tone}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={isDense ? 1.2 : 1.4}
         >
           {label}
         </Text>
@@ -47,5 +51,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  dense: { paddingHorizontal: spacing.sm },
   dot: { width: 6, height: 6, borderRadius: radii.full },
 });

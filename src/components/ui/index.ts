@@ -4,6 +4,7 @@ export { Card, HeroCard } from './Card';
 export { CardList } from './CardList';
 export { ChoiceRow, SwitchIndicator, SwitchRow } from './ChoiceRows';
 export { ConfirmDialog } from './ConfirmDialog';
+export { DestructiveRow } from './DestructiveRow';
 export { EmptyState, ErrorState, NotFoundState } from './EmptyState';
 export { Field } from './Field';
 export { FormDecimalField, FormTextField } from './FormFields';
