@@ -8,6 +8,10 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 import { spacing } from '@/theme';
 
 const MIN_DB = 20;
+const SHORT_SCALE_MAX_DB = 120;
+const LONG_SCALE_MAX_DB = 140;
+/** An input whose full scale is above this level gets the long scale. */
+const MAX_SHORT_SCALE_INPUT_DB = 125;
 const SEGMENT_DB = 2;
 const LABEL_STEP_DB = 20;
 const LABEL_WIDTH = 32;
@@ -15,7 +19,7 @@ const LABEL_WIDTH = 32;
 /** The current level in 2 dB segments, with the maximum held. It repeats the figures around it. */
 export function LevelBar({ fullScaleDb }: { fullScaleDb: number }) {
   const styles = useStyles();
-  const maxDb = fullScaleDb > 125 ? 140 : 120;
+  const maxDb = fullScaleDb > MAX_SHORT_SCALE_INPUT_DB ? LONG_SCALE_MAX_DB : SHORT_SCALE_MAX_DB;
   const labelsDb = range(MIN_DB, maxDb + 1, LABEL_STEP_DB);
 
   return (
@@ -47,9 +51,11 @@ function Segments({ segmentCount }: { segmentCount: number }) {
   const styles = useStyles();
   const countSegments = (levelDb = MIN_DB) =>
     clamp(Math.round((levelDb - MIN_DB) / SEGMENT_DB), 0, segmentCount);
-  const litCount = useRecorderState(({ currentDb }) => countSegments(currentDb));
+  const filledCount = useRecorderState(({ currentDb }) => countSegments(currentDb));
   const maxCount = useRecorderState(({ live }) => countSegments(live?.levels.selected.lmax));
-  const litStyle = useRecorderState(({ phase }) => (phase === 'running' ? styles.lit : styles.dim));
+  const filledStyle = useRecorderState(({ phase }) =>
+    phase === 'running' ? styles.running : styles.idle,
+  );
 
   return (
     <View style={styles.segments}>
@@ -58,8 +64,8 @@ function Segments({ segmentCount }: { segmentCount: number }) {
           key={index}
           style={[
             styles.segment,
-            index < litCount && litStyle,
-            index === maxCount - 1 && styles.held,
+            index < filledCount && filledStyle,
+            index === maxCount - 1 && styles.maximum,
           ]}
         />
       ))}
@@ -70,9 +76,9 @@ function Segments({ segmentCount }: { segmentCount: number }) {
 const useStyles = createThemedStyles((colors) => ({
   segments: { flexDirection: 'row', gap: spacing.xxs },
   segment: { flex: 1, height: spacing.md, borderRadius: 1.5, backgroundColor: colors.fill },
-  lit: { backgroundColor: colors.accentSolid },
-  dim: { backgroundColor: colors.neutralSolid },
-  held: { backgroundColor: colors.text },
+  running: { backgroundColor: colors.accentSolid },
+  idle: { backgroundColor: colors.neutralSolid },
+  maximum: { backgroundColor: colors.text },
   labels: { flexDirection: 'row', justifyContent: 'space-between', height: spacing.lg },
   tick: { width: 0 },
   label: { position: 'absolute', left: -LABEL_WIDTH / 2, width: LABEL_WIDTH, textAlign: 'center' },

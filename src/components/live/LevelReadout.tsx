@@ -1,3 +1,4 @@
+import type { LiveArrangement } from './live-arrangement';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +10,11 @@ import { formatLevel } from '@/core/format/numbers';
 import type { Measurement } from '@/core/records';
 import { useRecorderState } from '@/hooks/useRecorder';
 
+const MAX_LIMIT_FONT_SCALE = 1.3;
+
 interface LevelReadoutProps {
   measurement: Measurement;
-  size: 'hero' | 'display' | 'displayLarge';
+  size: LiveArrangement['readoutSize'];
 }
 
 export function LevelReadout({ measurement, size }: LevelReadoutProps) {
@@ -61,8 +64,13 @@ function LimitMargin({ limitDb }: { limitDb: number }) {
 
   return (
     <Row accessible gap="xs" style={styles.margin}>
-      <LevelSymbol subscript="Aeq" color={color} />
-      <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <LevelSymbol subscript="Aeq" color={color} maxFontScale={MAX_LIMIT_FONT_SCALE} />
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LIMIT_FONT_SCALE}
+      >
         {t(`live.limit.${getLimitOutcome(excessDb, levels.isLowerBound)}`, {
           margin: formatLevel(Math.abs(excessDb)),
           limit: formatLevel(limitDb),

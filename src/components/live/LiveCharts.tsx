@@ -1,11 +1,12 @@
+import type { LiveArrangement } from './live-arrangement';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, Column, IconButton, SegmentedControl, Text } from '@/components/ui';
+import { Icon, Card, Column, IconButton, SegmentedControl, Text } from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { spacing } from '@/theme';
@@ -19,8 +20,7 @@ type ChartName = keyof typeof CHART_ICONS;
 
 interface LiveChartsProps {
   measurement: Measurement;
-  /** 'stacked' shows both charts where the tier allows; 'compact' switches with one button. */
-  layout: 'compact' | 'tabs' | 'stacked';
+  layout: LiveArrangement['chartLayout'];
 }
 
 export function LiveCharts({ measurement, layout }: LiveChartsProps) {
@@ -42,13 +42,20 @@ export function LiveCharts({ measurement, layout }: LiveChartsProps) {
     return (
       <Card style={styles.compactCard}>
         {charts[selectedChart]}
-        <IconButton
-          icon={canViewBands ? CHART_ICONS[otherChart] : Lock}
-          iconSize={18}
-          color="textMuted"
-          label={canViewBands ? label : t('common.premiumLabel', { label })}
-          onPress={() => showChart(otherChart)}
-        />
+        <View>
+          <IconButton
+            icon={CHART_ICONS[otherChart]}
+            iconSize={18}
+            color="textMuted"
+            label={canViewBands ? label : t('common.premiumLabel', { label })}
+            onPress={() => showChart(otherChart)}
+          />
+          {!canViewBands && (
+            <View style={styles.lock}>
+              <Icon icon={Lock} size={10} color="textMuted" />
+            </View>
+          )}
+        </View>
       </Card>
     );
   }
@@ -86,6 +93,7 @@ export function LiveCharts({ measurement, layout }: LiveChartsProps) {
 }
 
 const styles = StyleSheet.create({
+  lock: { position: 'absolute', top: 34, alignSelf: 'center', pointerEvents: 'none' },
   stack: { flexGrow: 1 },
   card: {
     flexGrow: 1,

@@ -1,66 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column, Row } from '@/components/ui';
+import { Column, Notice, Row } from '@/components/ui';
 import { getSelectedLevels } from '@/core/format/level-symbols';
 import type { Measurement } from '@/core/records';
-import { useIsWide } from '@/hooks/useIsWide';
-import { spacing } from '@/theme';
+import { useRecorderState } from '@/hooks/useRecorder';
+import { spacing, type SpacingName } from '@/theme';
 
 import { LevelBar } from './LevelBar';
 import { LevelReadout } from './LevelReadout';
+import { getLiveArrangement } from './live-arrangement';
 import { LiveCharts } from './LiveCharts';
 import { LiveControls } from './LiveControls';
 import { RunningValues } from './RunningValues';
 import { StatusPills } from './StatusPills';
 
-const COMPACT_WINDOW_HEIGHT = 700;
-const CHART_TABS_WINDOW_HEIGHT = 810;
-const METRIC_ROW_HEIGHT = 60;
-// In a narrower window three pills would wrap and push the graph out of view.
-const MIN_CLASS_BADGE_WIDTH = 360;
-
 /** Subscribes to no live value: each child selects the ones that it shows. */
 export function LiveLayout({ measurement }: { measurement: Measurement }) {
-  const { width, height } = useWindowDimensions();
-  const isWide = useIsWide();
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
-  const hasChartColumn = isWide && width > height;
-  const gap = isCompact ? 'sm' : isWide ? 'lg' : 'md';
-  const hasSelectedLevels = getSelectedLevels(measurement, undefined).length > 0;
-  const hasRoomForTabs =
-    height - (hasSelectedLevels ? METRIC_ROW_HEIGHT : 0) >= CHART_TABS_WINDOW_HEIGHT;
-  const chartLayout = isWide && !isCompact ? 'stacked' : hasRoomForTabs ? 'tabs' : 'compact';
-  const charts = <LiveCharts measurement={measurement} layout={chartLayout} />;
+  const { t } = useTranslation();
+  const hasSaveFailed = useRecorderState(({ phase }) => phase === 'saveFailed');
+  const { sideColumn, isCompact, readoutSize, valueSize, chartLayout, hasLevelBar } =
+    getLiveArrangement(useWindowDimensions(), getSelectedLevels(measurement, undefined).length > 0);
+  const gap = isCompact ? 'sm' : 'md';
 
+  const readings = (
+    <>
+      <StatusPills deviceClass={measurement.deviceClass} isDense={isCompact} />
+      <Column gap={gap} justify="space-evenly" style={sideColumn && styles.growing}>
+        <Column gap={gap}>
+          <LevelReadout measurement={measurement} size={readoutSize} />
+          {hasLevelBar && <LevelBar fullScaleDb={measurement.device.fullScaleDb} />}
+        </Column>
+        <RunningValues weightings={measurement} size={valueSize} isCompact={isCompact} />
+      </Column>
+    </>
+  );
+  const charts = hasSaveFailed ? (
+    <Notice
+      tone="danger"
+      title={t('live.saveFailed.title')}
+      message={t('live.saveFailed.message')}
+    />
+  ) : (
+    <LiveCharts measurement={measurement} layout={chartLayout} />
+  );
+
+  // LiveControls keeps its position in the tree, so that a note being typed survives a rotation.
   return (
     <Row isFlexible align="stretch" gap="xl" style={styles.layout}>
+      {sideColumn === 'readings' && (
+        <Column isFlexible>
+          <ScrollPane gap={gap}>{readings}</ScrollPane>
+        </Column>
+      )}
       <Column isFlexible gap={gap}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={[styles.readings, { gap: spacing[gap] }]}
-        >
-          <StatusPills
-            deviceClass={width >= MIN_CLASS_BADGE_WIDTH ? measurement.deviceClass : undefined}
-          />
-          <Column gap={gap} justify="center" style={hasChartColumn && styles.readings}>
-            <LevelReadout
-              measurement={measurement}
-              size={isCompact ? 'hero' : isWide ? 'displayLarge' : 'display'}
-            />
-            <LevelBar fullScaleDb={measurement.device.fullScaleDb} />
-            <RunningValues weightings={measurement} isCompact={isCompact} />
-          </Column>
-          {!hasChartColumn && charts}
-        </ScrollView>
+        <ScrollPane gap={gap}>
+          {sideColumn !== 'readings' && readings}
+          {sideColumn !== 'charts' && charts}
+        </ScrollPane>
         <LiveControls measurement={measurement} isCompact={isCompact} />
       </Column>
-      {hasChartColumn && <Column style={styles.chartColumn}>{charts}</Column>}
+      {sideColumn === 'charts' && <Column style={styles.chartColumn}>{charts}</Column>}
     </Row>
+  );
+}
+
+/** Fills its column, and scrolls only under the largest text sizes. */
+function ScrollPane({ gap, children }: { gap: SpacingName; children: ReactNode }) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.growing, { gap: spacing[gap] }]}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   layout: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  readings: { flexGrow: 1 },
-  chartColumn: { flex: 1.3 },
+  growing: { flexGrow: 1 },
+  chartColumn: { flex: 1.15 },
 });

@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import type { LiveArrangement } from './live-arrangement';
+import { StyleSheet, View } from 'react-native';
 
-import { LevelMetric, MetricGrid } from '@/components/levels';
+import { LevelMetric } from '@/components/levels';
 import { Card } from '@/components/ui';
 import { getSelectedLevels, getSummaryLevels, type Weightings } from '@/core/format/level-symbols';
 import { useRecorderState } from '@/hooks/useRecorder';
@@ -11,10 +12,11 @@ const RUNNING_SUMMARY_COUNT = 4;
 
 interface RunningValuesProps {
   weightings: Weightings;
+  size: LiveArrangement['valueSize'];
   isCompact: boolean;
 }
 
-export function RunningValues({ weightings, isCompact }: RunningValuesProps) {
+export function RunningValues({ weightings, size, isCompact }: RunningValuesProps) {
   const levels = useRecorderState(({ live }) => live?.levels);
   const labelledLevels = [
     ...getSummaryLevels(levels).slice(0, RUNNING_SUMMARY_COUNT),
@@ -22,22 +24,26 @@ export function RunningValues({ weightings, isCompact }: RunningValuesProps) {
   ];
 
   const grid = (
-    <MetricGrid>
+    <View style={[styles.grid, { rowGap: isCompact ? spacing.xs : spacing.md }]}>
       {labelledLevels.map(({ subscript, levelDb }) => (
-        <LevelMetric
-          key={subscript}
-          subscript={subscript}
-          levelDb={levelDb}
-          size={isCompact ? 'heading' : 'metric'}
-          isLowerBound={levels?.isLowerBound}
-          color={subscript === 'Aeq' ? 'accent' : 'text'}
-        />
+        <View key={subscript} style={styles.cell}>
+          <LevelMetric
+            subscript={subscript}
+            levelDb={levelDb}
+            size={size}
+            isLowerBound={levels?.isLowerBound}
+            color={subscript === 'Aeq' ? 'accent' : 'text'}
+          />
+        </View>
       ))}
-    </MetricGrid>
+    </View>
   );
   return isCompact ? grid : <Card style={styles.card}>{grid}</Card>;
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.md, paddingBottom: 10, paddingRight: spacing.xs },
+  // Unlike MetricGrid it keeps four columns under large text, which leaves room for the graph.
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '25%', paddingRight: spacing.sm },
+  card: { paddingTop: spacing.md, paddingBottom: 10, paddingRight: 0 },
 });

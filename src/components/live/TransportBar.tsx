@@ -29,7 +29,7 @@ export function TransportBar({ measurement, isCompact }: TransportBarProps) {
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const isPaused = phase === 'paused';
   const isActive = isPaused || phase === 'running';
-  const shared = { slotSize: isCompact ? 54 : 70, isDisabled: !isActive };
+  const buttonProps = { slotSize: isCompact ? 54 : 70, isDisabled: !isActive };
 
   function confirmStop(): Promise<void> {
     setIsConfirmingStop(false);
@@ -39,16 +39,16 @@ export function TransportBar({ measurement, isCompact }: TransportBarProps) {
   return (
     <Row gap={isCompact ? 'md' : 'lg'}>
       <ElapsedTime measurement={measurement} isCompact={isCompact} />
-      <ExcludeButton {...shared} isCompact={isCompact} />
+      <ExcludeButton {...buttonProps} isCompact={isCompact} />
       <TransportButton
-        {...shared}
+        {...buttonProps}
         variant="primary"
         icon={isPaused ? Play : Pause}
         label={t(isPaused ? 'live.resume' : 'live.pause')}
         onPress={() => recorder.setPaused(!isPaused)}
       />
       <TransportButton
-        {...shared}
+        {...buttonProps}
         variant="danger"
         icon={Square}
         label={t('live.stop')}

@@ -15,9 +15,9 @@ export const live = {
   overload: 'Overload · {{count}}',
   startsIn: 'Starts in',
   limit: {
-    exceeded: '{{margin}} over the {{limit}} dB limit',
-    exceededAtLeast: '≥{{margin}} over the {{limit}} dB limit',
-    met: '{{margin}} under the {{limit}} dB limit',
+    exceeded: '{{margin}} dB over the {{limit}} dB limit',
+    exceededAtLeast: '≥{{margin}} dB over the {{limit}} dB limit',
+    met: '{{margin}} dB under the {{limit}} dB limit',
     equal: 'at the {{limit}} dB limit',
     unknown: 'may be over the {{limit}} dB limit',
   },
@@ -52,7 +52,7 @@ export const live = {
   },
   saveFailed: {
     title: 'The results could not be saved',
-    message: 'The measured levels are safe on this phone. Free up some storage, then try again.',
+    message: 'The measured levels are safe. Free some storage and try again.',
   },
   banner: {
     status: '{{phase}} · {{elapsed}}',
