@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import {
-  BlockedCalibration,
-  ConnectedInputCalibration,
-  DeviceCalibration,
-  MeasurementCalibration,
-} from '@/components/calibration/CalibrationScreens';
+import { BlockedCalibration } from '@/components/calibration/BlockedCalibration';
+import { ConnectedInputCalibration } from '@/components/calibration/ConnectedInputCalibration';
+import { DeviceCalibration } from '@/components/calibration/DeviceCalibration';
+import { MeasurementCalibration } from '@/components/calibration/MeasurementCalibration';
 import { useMeasurementInProgress } from '@/hooks/useRecorder';
 
 export default function CalibrationRoute() {

@@ -1,18 +1,25 @@
+import { InputPrompt } from '@/components/devices/InputPrompt';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 
 import { CalibrationHistory } from '@/components/calibration/CalibrationHistory';
 import { ConnectedDeviceCard } from '@/components/devices/ConnectedDeviceCard';
-import { NoInputState } from '@/components/devices/NoInputState';
 import { OtherMicrophones } from '@/components/devices/OtherMicrophones';
-import { UnitChoiceRows } from '@/components/devices/UnitChoiceRows';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { ListGroup, QueryState, Screen, SplitView } from '@/components/ui';
+import { Section, QueryState, Screen, SplitView } from '@/components/ui';
 import { useConnectedMicrophone } from '@/hooks/useConnectedMicrophone';
 
 export default function DevicesRoute() {
   const { t } = useTranslation();
   const connection = useConnectedMicrophone();
   const { microphone } = connection;
+  const isWide = useIsWide();
+  const currentInput = (
+    <>
+      <InputPrompt connection={connection} />
+      {microphone && <ConnectedDeviceCard status={microphone} />}
+    </>
+  );
 
   return (
     <Screen width="wide" header={<TabHeader title={t('common.tabs.devices')} />}>
@@ -20,15 +27,11 @@ export default function DevicesRoute() {
         {(units) => (
           <SplitView
             start={
-              <>
-                {units.length === 0 && <NoInputState />}
-                {units.length > 1 && (
-                  <ListGroup>
-                    <UnitChoiceRows connection={connection} />
-                  </ListGroup>
-                )}
-                {microphone && <ConnectedDeviceCard status={microphone} />}
-              </>
+              isWide ? (
+                <Section title={t('devices.currentInput')}>{currentInput}</Section>
+              ) : (
+                currentInput
+              )
             }
             end={
               <>

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { BuiltInDeviceScreen, ExternalDeviceScreen } from '@/components/devices/DeviceScreens';
+import { BuiltInDeviceScreen } from '@/components/devices/BuiltInDeviceScreen';
+import { ExternalDeviceScreen } from '@/components/devices/ExternalDeviceScreen';
 import { QueryScreen } from '@/components/ui';
 import { useDeviceStatus } from '@/hooks/useDevices';
 

@@ -31,8 +31,8 @@ export function useProjectContents(projectId: string) {
 export function useShareBackup(projectId: string) {
   const dependencies = useDependencies();
   const task = useCancellableTask();
-  const share = () => task.start((options) => shareBackup(dependencies, projectId, options));
-  return { task, share };
+  const startBackup = () => task.start((options) => shareBackup(dependencies, projectId, options));
+  return { task, startBackup };
 }
 
 export function useRestoreBackup(onRestored: (project: Project) => void) {
@@ -53,11 +53,11 @@ export function useRestoreBackup(onRestored: (project: Project) => void) {
     });
   }
 
-  function restore(opened: OpenedBackup): void {
+  function startRestore(opened: OpenedBackup): void {
     restoreTask.start(async (options) => {
       onRestored(await restoreBackup(dependencies, opened, options));
     });
   }
 
-  return { backup, openTask, restoreTask, chooseFile, restore };
+  return { backup, openTask, restoreTask, chooseFile, startRestore };
 }

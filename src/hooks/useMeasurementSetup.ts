@@ -40,11 +40,11 @@ export function useStartMeasurement() {
 
   function startMeasurement(request: MeasurementRequest): void {
     // A callback passed to mutate does not run once the user has left Setup.
-    const start = () =>
+    const runMutation = () =>
       mutation.mutate(request, { onSuccess: (id) => id && router.replace('/live') });
     const lockedAction = findLockedAction(tier, request);
-    if (lockedAction) runGated(lockedAction, start);
-    else start();
+    if (lockedAction) runGated(lockedAction, runMutation);
+    else runMutation();
   }
 
   return {

@@ -141,6 +141,6 @@ describe('while a measurement is running', () => {
   it('disables deleting its project, with the reason', async () => {
     await press('More actions');
 
-    expect(screen.getByLabelText('Delete project, Stop its measurement first')).toBeDisabled();
+    expect(screen.getByLabelText('Delete project, Stop the measurement first')).toBeDisabled();
   });
 });

@@ -62,15 +62,20 @@ it('creates one measurement for a double tap on Start', async () => {
   expect(await services.records.measurements.listIds()).toHaveLength(1);
 });
 
-it('blocks Start and links to the system settings when the microphone is denied', async () => {
+it('blocks Start once the microphone is refused', async () => {
   const services = createTestServices();
   services.audioInput.permission.status = 'undetermined';
   services.audioInput.permission.dialogResult = 'denied';
   await renderSetup(services);
   await press('Start');
-  await press('Open system settings');
-
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
+
+it('links to the system settings when the microphone is denied', async () => {
+  const services = createTestServices();
+  services.audioInput.permission.status = 'denied';
+  await renderSetup(services);
+  await press('Open system settings');
   expect(services.systemSettings.openCount).toBe(1);
 });
 
@@ -113,7 +118,7 @@ it('disables Start, with the reason, while another measurement runs', async () =
   await renderLive();
   act(() => router.navigate('/projects/project-1/setup'));
   await settleApp();
-  expect(screen.getByText(/^Stop “Measurement 1” before/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Stop the current measurement/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
 

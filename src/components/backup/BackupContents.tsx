@@ -4,16 +4,17 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, PageHeader } from '@/components/ui';
+import { Section, ListGroup, ListRow, PageHeader } from '@/components/ui';
 import { formatBytes } from '@/core/format/bytes';
 import type { ProjectRecords } from '@/lib/backup/backup-format';
 
 interface BackupContentsProps {
   records: ProjectRecords;
   sizeBytes: number;
+  footnote: string;
 }
 
-export function BackupContents({ records, sizeBytes }: BackupContentsProps) {
+export function BackupContents({ records, sizeBytes, footnote }: BackupContentsProps) {
   const { t } = useTranslation();
   const rows = [
     { key: 'measurements', icon: Activity, value: String(records.measurements.length) },
@@ -24,11 +25,13 @@ export function BackupContents({ records, sizeBytes }: BackupContentsProps) {
   return (
     <>
       <PageHeader eyebrow={records.project.client} title={records.project.name} />
-      <ListGroup>
-        {rows.map(({ key, icon, value }) => (
-          <ListRow key={key} icon={icon} title={t(`backup.contents.${key}`)} value={value} />
-        ))}
-      </ListGroup>
+      <Section title={t('backup.contents.title')} footnote={footnote}>
+        <ListGroup>
+          {rows.map(({ key, icon, value }) => (
+            <ListRow key={key} icon={icon} title={t(`backup.contents.${key}`)} value={value} />
+          ))}
+        </ListGroup>
+      </Section>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { Button, NavBar, Notice, Screen, TaskProgress, Text } from '@/components/ui';
+import { Button, NavBar, Notice, Screen, TaskProgress } from '@/components/ui';
 import { useShareBackup } from '@/hooks/useBackup';
 import type { ProjectContents } from '@/lib/backup/project-contents';
 import { getErrorMessage } from '@/lib/errors';
@@ -11,7 +11,7 @@ import { BackupContents } from './BackupContents';
 export function BackupScreen({ contents }: { contents: ProjectContents }) {
   const { t } = useTranslation();
   const { records, sizeBytes, unreadableCount } = contents;
-  const { task, share } = useShareBackup(records.project.id);
+  const { task, startBackup } = useShareBackup(records.project.id);
 
   const footer = task.isRunning ? (
     <TaskProgress
@@ -20,7 +20,7 @@ export function BackupScreen({ contents }: { contents: ProjectContents }) {
       onCancel={task.cancel}
     />
   ) : (
-    <Button icon={Share} label={t('backup.create.share')} onPress={share} />
+    <Button icon={Share} label={t('backup.create.share')} onPress={startBackup} />
   );
 
   return (
@@ -32,11 +32,14 @@ export function BackupScreen({ contents }: { contents: ProjectContents }) {
           message={getErrorMessage(task.error)}
         />
       )}
-      <BackupContents records={records} sizeBytes={sizeBytes} />
+      <BackupContents
+        records={records}
+        sizeBytes={sizeBytes}
+        footnote={t('backup.create.explanation')}
+      />
       {unreadableCount > 0 && (
         <Notice tone="warning" title={t('backup.create.unreadable', { count: unreadableCount })} />
       )}
-      <Text color="textMuted">{t('backup.create.explanation')}</Text>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, NavBar, Notice, Screen, TaskProgress, Text } from '@/components/ui';
+import { Button, EmptyState, NavBar, Notice, Screen, TaskProgress } from '@/components/ui';
 import { useRestoreBackup } from '@/hooks/useBackup';
 import { getErrorMessage } from '@/lib/errors';
 import { showToast } from '@/lib/toast';
@@ -11,10 +11,12 @@ import { BackupContents } from './BackupContents';
 
 export function RestoreScreen() {
   const { t } = useTranslation();
-  const { backup, openTask, restoreTask, chooseFile, restore } = useRestoreBackup(({ name }) => {
-    showToast({ message: t('backup.restore.done', { name }) });
-    router.dismissTo('/');
-  });
+  const { backup, openTask, restoreTask, chooseFile, startRestore } = useRestoreBackup(
+    ({ name }) => {
+      showToast({ message: t('backup.restore.done', { name }) });
+      router.dismissTo('/');
+    },
+  );
   const error = openTask.error ?? restoreTask.error;
 
   function renderFooter() {
@@ -40,7 +42,7 @@ export function RestoreScreen() {
       <Button
         label={t(backup.isDuplicate ? 'backup.restore.confirmCopy' : 'backup.restore.confirm')}
         isDisabled={openTask.isRunning}
-        onPress={() => restore(backup)}
+        onPress={() => startRestore(backup)}
       />
     );
   }
@@ -59,8 +61,11 @@ export function RestoreScreen() {
               message={t('backup.restore.duplicateMessage')}
             />
           )}
-          <BackupContents records={backup.archive.records} sizeBytes={backup.archive.sizeBytes} />
-          <Text color="textMuted">{t('backup.restore.explanation')}</Text>
+          <BackupContents
+            records={backup.archive.records}
+            sizeBytes={backup.archive.sizeBytes}
+            footnote={t('backup.restore.explanation')}
+          />
           <Button
             variant="link"
             label={t('backup.restore.chooseAnother')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, EqualRow, FormDecimalField, FormTextField, Section } from '@/components/ui';
+import { Column, EqualRow, FormDecimalField, FormTextField } from '@/components/ui';
 import type { CalibratorFormControl } from '@/hooks/useCalibratorForm';
 
 interface ToneFieldsProps {
@@ -18,7 +18,7 @@ export function ToneFields({ control, isEditable, onChange }: ToneFieldsProps) {
         {...sharedProps}
         name="nominalDb"
         label={t('calibration.fields.nominalLevel')}
-        unit="dB"
+        unit={t('levels.decibelSymbol')}
       />
       <FormDecimalField
         {...sharedProps}
@@ -33,25 +33,21 @@ export function ToneFields({ control, isEditable, onChange }: ToneFieldsProps) {
 export function CalibratorIdentityFields({ control }: { control: CalibratorFormControl }) {
   const { t } = useTranslation();
   return (
-    <Section
-      title={t('calibration.fields.calibratorSection')}
-      footnote={t('calibration.fields.calibratorFootnote')}
-    >
-      <Column gap="md">
-        <FormTextField
-          control={control}
-          name="calibratorModel"
-          label={t('calibration.fields.calibratorModel')}
-          autoCorrect={false}
-        />
-        <FormTextField
-          control={control}
-          name="calibratorSerialNumber"
-          label={t('calibration.fields.calibratorSerialNumber')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </Column>
-    </Section>
+    <Column gap="lg">
+      <FormTextField
+        control={control}
+        name="calibratorModel"
+        label={t('calibration.fields.calibratorModel')}
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="calibratorSerialNumber"
+        label={t('calibration.fields.calibratorSerialNumber')}
+        hint={t('calibration.fields.calibratorHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Column>
   );
 }

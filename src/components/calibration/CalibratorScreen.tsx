@@ -1,7 +1,16 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { goBack, NavBar, Notice, Screen, SplitView, useUnsavedChangesGuard } from '@/components/ui';
+import {
+  Section,
+  goBack,
+  NavBar,
+  Notice,
+  Screen,
+  SplitView,
+  useUnsavedChangesGuard,
+} from '@/components/ui';
 import type { DeviceStatus } from '@/core/microphones/device-status';
 import type { CalibratorReading, Settings } from '@/core/records';
 import { useCalibrationRun, useSaveReading } from '@/hooks/useCalibration';
@@ -24,11 +33,12 @@ interface CalibratorScreenProps {
 
 export function CalibratorScreen({ status, settings, checkedCalibration }: CalibratorScreenProps) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { device } = status;
   const isUnplugged = useIsUnplugged(device.id);
   const { control, handleSubmit } = useCalibratorForm(settings, checkedCalibration);
   const run = useCalibrationRun(device.id);
-  const saving = useSaveReading();
+  const saveMutation = useSaveReading();
   const reading = run.attempt?.reading;
   const { discardDialog, allowLeave } = useUnsavedChangesGuard(reading?.passed === true);
 
@@ -49,8 +59,12 @@ export function CalibratorScreen({ status, settings, checkedCalibration }: Calib
 
   const saveReading = handleSubmit(({ calibratorModel, calibratorSerialNumber }) => {
     const calibrator = { calibratorModel, calibratorSerialNumber };
-    if (reading) saving.mutate({ reading, calibrator }, { onSuccess: leaveAfterSave });
+    if (reading) saveMutation.mutate({ reading, calibrator }, { onSuccess: leaveAfterSave });
   });
+
+  const toneFields = (
+    <ToneFields control={control} isEditable={!run.isRunning} onChange={run.reset} />
+  );
 
   return (
     <Screen
@@ -60,7 +74,7 @@ export function CalibratorScreen({ status, settings, checkedCalibration }: Calib
         <CalibratorActions
           run={run}
           isUnplugged={isUnplugged}
-          isSaving={saving.isPending}
+          isSaving={saveMutation.isPending}
           canSaveAsCheck={canSaveAsCheck}
           onStart={startReading}
           onSave={saveReading}
@@ -71,19 +85,22 @@ export function CalibratorScreen({ status, settings, checkedCalibration }: Calib
       <SplitView
         start={
           <>
-            <ToneFields control={control} isEditable={!run.isRunning} onChange={run.reset} />
+            {!isWide && toneFields}
             <ReadingCard device={device} run={run} />
           </>
         }
         end={
           <>
+            {isWide && toneFields}
             {run.attempt && (
               <ReadingCriteria attempt={run.attempt} previous={previous} isCheck={isCheck} />
             )}
             {canSaveAsCheck && (
               <Notice tone="neutral" message={t('calibration.reading.saveAsCheckHint')} />
             )}
-            <CalibratorIdentityFields control={control} />
+            <Section title={t('calibration.fields.calibratorSection')}>
+              <CalibratorIdentityFields control={control} />
+            </Section>
           </>
         }
       />

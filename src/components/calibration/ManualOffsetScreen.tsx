@@ -32,7 +32,7 @@ export function ManualOffsetScreen({ status, settings }: ManualOffsetScreenProps
   const { t } = useTranslation();
   const { device, calibration, isOffsetMissing } = status;
   const kind = device.kind === 'builtin' ? 'builtin' : 'other';
-  const saving = useSaveManualOffset(device.id);
+  const saveMutation = useSaveManualOffset(device.id);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(manualOffsetFormSchemas[kind]),
     defaultValues: { offsetDb: isOffsetMissing ? '' : String(calibration?.offsetDb ?? 0) },
@@ -51,13 +51,15 @@ export function ManualOffsetScreen({ status, settings }: ManualOffsetScreenProps
   }
 
   const saveOffset = handleSubmit(({ offsetDb }) =>
-    saving.mutate(offsetDb, { onSuccess: leaveAfterSave }),
+    saveMutation.mutate(offsetDb, { onSuccess: leaveAfterSave }),
   );
 
   return (
     <Screen
       header={<NavBar title={t('calibration.manual.title')} />}
-      footer={<Button label={t('common.save')} isBusy={saving.isPending} onPress={saveOffset} />}
+      footer={
+        <Button label={t('common.save')} isBusy={saveMutation.isPending} onPress={saveOffset} />
+      }
     >
       <Card>
         <DeviceHeader
@@ -71,7 +73,7 @@ export function ManualOffsetScreen({ status, settings }: ManualOffsetScreenProps
         name="offsetDb"
         label={t('calibration.manual.offset')}
         hint={t(`calibration.manual.${kind}Hint`)}
-        unit="dB"
+        unit={t('levels.decibelSymbol')}
         isSigned={kind === 'builtin'}
         selectTextOnFocus
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScaledSize, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -7,12 +7,11 @@ import { Column, Text } from '@/components/ui';
 import { BLOCK_DURATION_S } from '@/core/dsp/meter-block';
 import { formatLevel } from '@/core/format/numbers';
 import { useColors } from '@/providers/ThemeProvider';
-import type { Tone } from '@/theme';
+import { sizes, type Tone } from '@/theme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const STROKE_WIDTH = 10;
-const SHORT_WINDOW_HEIGHT = 700;
 const ARC_TIMING = { duration: BLOCK_DURATION_S * 1000, easing: Easing.linear };
 
 interface ReadingRingProps {
@@ -22,11 +21,16 @@ interface ReadingRingProps {
   tone: Tone;
 }
 
+function getDiameter({ width, height }: ScaledSize): number {
+  if (height < 700) return 168;
+  return width < sizes.wideBreakpoint ? 216 : 300;
+}
+
 /** The calibrator reading inside an arc that fills as the reading proceeds. */
 export function ReadingRing({ levelDb, fraction, tone }: ReadingRingProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const diameter = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 168 : 216;
+  const diameter = getDiameter(useWindowDimensions());
   const center = diameter / 2;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
@@ -50,7 +54,7 @@ export function ReadingRing({ levelDb, fraction, tone }: ReadingRingProps) {
     >
       <View style={styles.startAtTop}>
         <Svg width={diameter} height={diameter}>
-          <Circle {...circle} stroke={colors.fill} />
+          <Circle {...circle} stroke={colors.border} />
           <AnimatedCircle
             {...circle}
             stroke={colors[`${tone}Solid`]}

@@ -15,7 +15,7 @@ import { DeviceFields } from './DeviceFields';
 export function AddUnitSheet({ device, onClose }: { device: Device; onClose(): void }) {
   const { t } = useTranslation();
   const otherUnits = useOtherUnits(device);
-  const adding = useAddUnit(device);
+  const addMutation = useAddUnit(device);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createDeviceFormSchema([device, ...otherUnits])),
     defaultValues: getDeviceFormValues({ channelIndex: device.channelIndex }),
@@ -35,8 +35,10 @@ export function AddUnitSheet({ device, onClose }: { device: Device; onClose(): v
       />
       <Button
         label={t('devices.addUnit.confirm')}
-        isBusy={adding.isPending}
-        onPress={handleSubmit((details) => adding.mutate(details, { onSuccess: closeAfterSave }))}
+        isBusy={addMutation.isPending}
+        onPress={handleSubmit((details) =>
+          addMutation.mutate(details, { onSuccess: closeAfterSave }),
+        )}
       />
     </Sheet>
   );

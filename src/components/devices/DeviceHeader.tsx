@@ -1,9 +1,9 @@
+import compact from 'lodash/compact';
 import Cable from 'lucide-react-native/icons/cable';
 import Mic from 'lucide-react-native/icons/mic';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Usb from 'lucide-react-native/icons/usb';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Column, IconBadge, type IconComponent, Row, Text } from '@/components/ui';
 import type { Device, DeviceKind } from '@/core/records';
@@ -22,29 +22,23 @@ interface DeviceHeaderProps {
   badge: ReactNode;
 }
 
-/** The top of a device's card. The badge wraps below the name on a narrow screen. */
+/** The top of a device's card. The badge wraps below the captions where they need the width. */
 export function DeviceHeader({ device, subtitle, badge }: DeviceHeaderProps) {
+  const captions = compact([subtitle, device.serialNumber && describeSerialNumber(device)]);
   return (
     <Row gap="md">
       <IconBadge icon={DEVICE_ICONS[device.kind]} tone="accent" size={48} />
-      <Row isFlexible isWrapping gap="xs">
-        <Column style={styles.name}>
-          <Text variant="rowTitle">{device.label}</Text>
-          {subtitle ? (
+      <Column isFlexible gap="xxs">
+        <Text variant="rowTitle">{device.label}</Text>
+        <Row isWrapping gap="xs" justify="space-between">
+          {captions.length > 0 && (
             <Text variant="caption" color="textMuted">
-              {subtitle}
+              {captions.join('\n')}
             </Text>
-          ) : null}
-          {device.serialNumber ? (
-            <Text variant="caption" color="textMuted">
-              {describeSerialNumber(device)}
-            </Text>
-          ) : null}
-        </Column>
-        {badge}
-      </Row>
+          )}
+          {badge}
+        </Row>
+      </Column>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

@@ -44,8 +44,12 @@ export function DeviceSummaryCard({ status }: { status: DeviceStatus }) {
             value={t('calibration.decibels', { value: formatLevel(maxLevelDb) })}
           />
         )}
-        <Divider />
-        <ListRow title={t('devices.detail.inputName')} subtitle={device.inputName} />
+        {device.kind !== 'builtin' && (
+          <>
+            <Divider />
+            <ListRow title={t('devices.detail.inputName')} subtitle={device.inputName} />
+          </>
+        )}
       </Column>
     </Card>
   );

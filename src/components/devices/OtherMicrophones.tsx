@@ -1,9 +1,10 @@
+import { UnreadableNotice } from '@/components/projects/UnreadableNotice';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { DeviceClassBadge } from '@/components/levels';
-import { ListGroup, ListRow, Notice, QueryState, Section } from '@/components/ui';
+import { ListGroup, ListRow, QueryState, Section } from '@/components/ui';
 import { SUPPORTED_MODELS } from '@/core/microphones/catalogue';
 import type { DeviceStatus } from '@/core/microphones/device-status';
 import { useDeviceStatuses } from '@/hooks/useDevices';
@@ -27,6 +28,7 @@ function SavedDeviceRow({ status: { device, deviceClass } }: { status: DeviceSta
           ? t('devices.others.manualOffset')
           : appendSerialNumber(describeConnection(device, false), device)
       }
+      aria-valuetext={t(`levels.deviceClass.${deviceClass}`)}
       trailing={hasBadge && <DeviceClassBadge deviceClass={deviceClass} />}
       onPress={() => router.navigate(`/devices/${device.id}`)}
     />
@@ -40,9 +42,7 @@ export function OtherMicrophones({ hiddenDeviceIds }: { hiddenDeviceIds: string[
     <QueryState query={useDeviceStatuses()}>
       {({ records: statuses, unreadableIds }) => (
         <Section title={t('devices.others.title')} footnote={t('devices.others.footnote')}>
-          {unreadableIds.length > 0 && (
-            <Notice message={t('devices.others.unreadable', { count: unreadableIds.length })} />
-          )}
+          <UnreadableNotice count={unreadableIds.length} />
           <ListGroup>
             {statuses
               .filter(({ device }) => !hiddenDeviceIds.includes(device.id))

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, ListGroup, ListRow } from '@/components/ui';
+import { DestructiveRow, ConfirmDialog, ListGroup, ListRow } from '@/components/ui';
 import type { Device } from '@/core/records';
 import { useRemoveDevice } from '@/hooks/useDevices';
 import { useMeasurementInProgress } from '@/hooks/useRecorder';
@@ -27,14 +27,9 @@ export function UnitActions({ device, onRemoved }: { device: Device; onRemoved()
           subtitle={t('devices.addUnit.hint')}
           onPress={() => setOpenDialog('add')}
         />
-        <ListRow
-          icon={Trash}
-          tone="danger"
+        <DestructiveRow
           title={t('devices.remove.action')}
-          titleColor="danger"
-          subtitle={isInUse ? t('devices.remove.inUse') : undefined}
-          hasChevron={false}
-          isDisabled={isInUse}
+          disabledReason={isInUse ? t('common.stopMeasurementFirst') : undefined}
           onPress={() => setOpenDialog('remove')}
         />
       </ListGroup>

@@ -29,6 +29,7 @@ export function UnitChoiceRows({ connection }: { connection: MicrophoneConnectio
             title={describeSerialNumber(device)}
             subtitle={device.label}
             isChecked={device.id === microphone?.device.id}
+            aria-valuetext={t(`levels.deviceClass.${deviceClass}`)}
             trailing={<DeviceClassBadge deviceClass={deviceClass} />}
             onPress={() => selectUnit(device.id)}
           />

@@ -16,7 +16,7 @@ import { Sparkline } from './Sparkline';
 
 const STATUS_TONES = {
   running: 'accent',
-  paused: 'neutral',
+  paused: 'warning',
   interrupted: 'warning',
   overload: 'danger',
 } as const;

@@ -22,7 +22,7 @@ export function MeasurementList({ measurements, header }: MeasurementListProps) 
   const [overlay, setOverlay] = useState<'actions' | 'deletion'>();
   const closeOverlay = () => setOverlay(undefined);
   const disabledReason =
-    selected && isInProgress(selected) ? t('projects.deleteMeasurement.inProgress') : undefined;
+    selected && isInProgress(selected) ? t('common.stopMeasurementFirst') : undefined;
 
   function openOverlay(nextOverlay: typeof overlay, measurement: Measurement) {
     setSelected(measurement);

@@ -12,7 +12,7 @@ export function NewMeasurementButton({ projectId }: { projectId: string }) {
     <>
       {isMeasuring && (
         <Text variant="caption" color="textMuted" align="center">
-          {t('projects.detail.inProgress')}
+          {t('setup.inProgress')}
         </Text>
       )}
       <Button

@@ -40,7 +40,7 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
             </Text>
           ) : null}
         </Column>
-        <View style={styles.facts}>
+        <View style={styles.labels}>
           <IconLabel icon={Activity} label={countText} />
           <IconLabel icon={Calendar} label={dayText} />
         </View>
@@ -54,5 +54,5 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
 });

@@ -19,6 +19,7 @@ export function ProjectMenu({ project, measurementCount }: ProjectMenuProps) {
   const { t } = useTranslation();
   const deleteProject = useDeleteProject();
   const isMeasuring = useMeasurementInProgress()?.projectId === project.id;
+  const disabledReason = isMeasuring ? t('common.stopMeasurementFirst') : undefined;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleDelete() {
@@ -40,14 +41,14 @@ export function ProjectMenu({ project, measurementCount }: ProjectMenuProps) {
           {
             label: t('backup.create.action'),
             icon: Archive,
-            disabledReason: isMeasuring ? t('backup.problems.inProgress') : undefined,
+            disabledReason,
             onPress: () => router.navigate(`/projects/${project.id}/backup`),
           },
           {
             label: t('projects.deleteProject.action'),
             icon: Trash,
             isDestructive: true,
-            disabledReason: isMeasuring ? t('projects.deleteProject.inProgress') : undefined,
+            disabledReason,
             onPress: () => setIsConfirming(true),
           },
         ]}

@@ -9,10 +9,10 @@ import { useUpdateSettings } from '@/hooks/useSettings';
 /** Mount it to open it. */
 export function CalibratorSheet({ settings, onClose }: { settings: Settings; onClose(): void }) {
   const { t } = useTranslation();
-  const update = useUpdateSettings();
+  const updateMutation = useUpdateSettings();
   const { control, handleSubmit, formState } = useCalibratorForm(settings);
   const saveCalibrator = handleSubmit(({ nominalDb, calibratorModel, calibratorSerialNumber }) =>
-    update.mutate(
+    updateMutation.mutate(
       { calibratorLevelDb: nominalDb, calibratorModel, calibratorSerialNumber },
       { onSuccess: onClose },
     ),
@@ -30,10 +30,10 @@ export function CalibratorSheet({ settings, onClose }: { settings: Settings; onC
         name="nominalDb"
         label={t('calibration.fields.nominalLevel')}
         hint={t('settings.calibrator.levelHint')}
-        unit="dB"
+        unit={t('levels.decibelSymbol')}
       />
       <CalibratorIdentityFields control={control} />
-      <Button label={t('common.save')} isBusy={update.isPending} onPress={saveCalibrator} />
+      <Button label={t('common.save')} isBusy={updateMutation.isPending} onPress={saveCalibrator} />
     </Sheet>
   );
 }

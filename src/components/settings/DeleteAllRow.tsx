@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, ListRow } from '@/components/ui';
+import { DestructiveRow, ConfirmDialog } from '@/components/ui';
 import { useRecorderState } from '@/hooks/useRecorder';
 import { useDeleteAllData } from '@/hooks/useStoredData';
 import { isRecorderBusy } from '@/lib/recording/recorder-state';
@@ -26,15 +26,9 @@ export function DeleteAllRow() {
 
   return (
     <>
-      <ListRow
-        icon={Trash}
-        tone="danger"
+      <DestructiveRow
         title={t('settings.deleteAll.action')}
-        titleColor={isMeasuring ? 'textMuted' : 'danger'}
-        subtitle={isMeasuring ? t('settings.deleteAll.inProgress') : undefined}
-        hasChevron={false}
-        isDisabled={isMeasuring}
-        isDimmed={false}
+        disabledReason={isMeasuring ? t('common.stopMeasurementFirst') : undefined}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

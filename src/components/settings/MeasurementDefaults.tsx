@@ -37,7 +37,9 @@ export function MeasurementDefaults({ settings }: { settings: Settings }) {
           icon={Volume2}
           title={t('settings.calibrator.title')}
           subtitle={settings.calibratorModel}
-          value={`${formatNominalLevel(settings.calibratorLevelDb)} dB`}
+          value={t('calibration.decibels', {
+            value: formatNominalLevel(settings.calibratorLevelDb),
+          })}
           onPress={() => setIsCalibratorOpen(true)}
         />
         <BackgroundAudioRow isEnabled={settings.isBackgroundAudioEnabled} />

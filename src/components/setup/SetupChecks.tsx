@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -72,9 +73,12 @@ function MissingPermissionRow({ kind, permission }: MissingPermissionRowProps) {
           size="small"
           label={t(isDenied ? 'setup.checks.settings' : 'setup.checks.allow')}
           aria-label={t(`setup.checks.${kind}.allow`)}
+          style={styles.link}
           onPress={isDenied ? permission.openSettings : permission.request}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ link: { justifyContent: 'flex-end' } });

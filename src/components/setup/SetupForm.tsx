@@ -45,8 +45,7 @@ export function SetupForm({ projectId, defaults: { values, metadata, previous } 
   const blockedReason = getBlockedReason();
 
   function getBlockedReason(): string | undefined {
-    if (otherMeasurement && !isStarting)
-      return t('setup.inProgress', { name: otherMeasurement.name });
+    if (otherMeasurement && !isStarting) return t('setup.inProgress');
     if (isDenied || connection.canMeasure || connection.query.isPending) return undefined;
     if (connection.microphone) return t('setup.startFailures.offsetMissing');
     return t(connection.units.length > 1 ? 'setup.unitMissing' : 'setup.inputMissing');

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, ListGroup, Row, Section, Text } from '@/components/ui';
@@ -76,7 +75,6 @@ function FeatureRow({ feature }: { feature: Feature }) {
 
 /** Compares the free and the premium tier. */
 export function FeatureTable() {
-  const { t } = useTranslation();
   return (
     <Section
       title={t('subscription.features.title')}

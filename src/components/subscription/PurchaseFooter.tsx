@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { useIsShort } from '@/hooks/useIsShort';
+import { spacing } from '@/theme';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Notice } from '@/components/ui';
@@ -20,6 +23,7 @@ interface PurchaseFooterProps {
 
 export function PurchaseFooter({ offering, request, isOnline }: PurchaseFooterProps) {
   const { t } = useTranslation();
+  const isShort = useIsShort();
   const outcome = isOnline ? request.data : 'offline';
   const pendingType = request.isPending ? request.variables.type : undefined;
   const isDisabled = request.isPending || !isOnline;
@@ -35,9 +39,11 @@ export function PurchaseFooter({ offering, request, isOnline }: PurchaseFooterPr
       {outcome && outcome !== 'premium' && (
         <Notice tone={OUTCOME_TONES[outcome]} message={t(`subscription.outcomes.${outcome}`)} />
       )}
-      <Column>
+      <Column style={isShort && styles.row}>
         <Button
           label={label}
+          maxFontScale={1.4}
+          style={isShort && styles.growing}
           isBusy={pendingType === 'purchase'}
           isDisabled={isDisabled || !offering}
           onPress={() => offering && request.mutate({ type: 'purchase', offeringId: offering.id })}
@@ -54,3 +60,8 @@ export function PurchaseFooter({ offering, request, isOnline }: PurchaseFooterPr
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row-reverse', gap: spacing.xl },
+  growing: { flex: 1 },
+});

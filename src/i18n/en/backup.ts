@@ -2,6 +2,7 @@ export const backup = {
   fileLabel: 'Levelbook backup',
   copySuffix: '(restored)',
   contents: {
+    title: 'In the backup',
     measurements: 'Measurements',
     mediaItems: 'Photos, notes and marks',
     calibrations: 'Calibrations',
@@ -11,7 +12,7 @@ export const backup = {
     action: 'Back up project',
     title: 'Back up',
     explanation:
-      'One zip file holds the whole project. Keep it somewhere other than this phone. Anyone who has the file can read it.',
+      'The backup is one zip file. Keep it off this device. Anyone who has it can read it.',
     unreadable_one: '{{count}} damaged record is left out.',
     unreadable_other: '{{count}} damaged records are left out.',
     share: 'Share backup',
@@ -23,12 +24,11 @@ export const backup = {
     title: 'Restore',
     emptyTitle: 'Restore a project',
     emptyMessage:
-      'Choose a zip file that Levelbook made with “Back up project”. Nothing on this phone is overwritten.',
+      'Choose a file made with “Back up project”. Nothing on this device is overwritten.',
     choose: 'Choose backup file',
     chooseAnother: 'Choose another file',
-    explanation:
-      'Calibrations are restored as history. Calibrate again before you measure with this phone.',
-    duplicateTitle: 'This project is already on this phone',
+    explanation: 'Calibrations are restored as history. Calibrate again before you measure.',
+    duplicateTitle: 'You already have this project',
     duplicateMessage: 'It stays as it is. You can restore the backup beside it, as a copy.',
     confirm: 'Restore project',
     confirmCopy: 'Restore as a copy',

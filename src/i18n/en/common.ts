@@ -19,6 +19,7 @@ export const common = {
   premiumLabel: '{{label}}, Premium',
   today: 'Today',
   yesterday: 'Yesterday',
+  stopMeasurementFirst: 'Stop the measurement first',
   goToProjects: 'Go to Projects',
   discard: {
     title: 'Discard changes?',
@@ -27,10 +28,10 @@ export const common = {
     cancel: 'Keep editing',
   },
   notFound: {
-    page: 'Page not found',
+    page: 'Screen not found',
     project: 'Project not found',
     measurement: 'Measurement not found',
-    message: 'It may have been deleted, or the link is out of date.',
+    message: 'It may have been deleted.',
   },
   errors: {
     loadTitle: 'Could not load this',

@@ -4,11 +4,12 @@ export const devices = {
   notConnected: 'Not connected',
   serialNumber: 'S/N\u00A0{{serialNumber}}',
   noSerialNumber: 'No serial number',
+  currentInput: 'Current input',
   detecting: 'Looking for the microphone…',
   detectionFailed: 'Could not read the microphone',
   noInput: {
     title: 'No microphone found',
-    message: 'Plug in a measurement microphone. It appears here by itself.',
+    message: 'Plug in a measurement microphone and it appears here.',
   },
   unitChoice: {
     title: 'Which unit is connected?',
@@ -27,10 +28,7 @@ export const devices = {
     footnote: 'Any other input also works, with indicative results.',
     unusedBuiltIn: 'Used when nothing is plugged in',
     manualOffset: 'Manual offset, not traceable',
-    supported: '{{deviceClass}} once calibrated, not connected',
-    unreadable_one: '{{count}} saved microphone could not be read. It has been left as it is.',
-    unreadable_other:
-      '{{count}} saved microphones could not be read. They have been left as they are.',
+    supported: 'Not connected · {{deviceClass}} once calibrated',
   },
   detail: {
     title: 'Microphone',
@@ -65,10 +63,9 @@ export const devices = {
   },
   remove: {
     action: 'Remove microphone',
-    inUse: 'In use by the running measurement',
     title: 'Remove this microphone?',
     message:
-      'You will need to enter its details and calibrate it before using it again. Measurements and reports made with it do not change.',
+      'Its measurements and reports do not change. To use it again, you must enter its details and calibrate it.',
     confirm: 'Remove',
   },
 } as const;

@@ -10,7 +10,7 @@ export const projects = {
   },
   noMatch: {
     title: 'No matching projects',
-    message: 'No project name, client or site contains “{{searchText}}”.',
+    message: 'No name, client or site contains “{{searchText}}”.',
     showAll: 'Show all projects',
   },
   unreadable: {
@@ -27,11 +27,10 @@ export const projects = {
     notes: 'Notes',
     optional: 'Optional',
     create: 'Create project',
-    limitReached: 'The free version keeps {{maxCount}} projects. Delete one, or get Premium.',
+    limitReached: 'The free plan keeps {{maxCount}} projects. Delete one, or get Premium.',
   },
   detail: {
     newMeasurement: 'New measurement',
-    inProgress: 'Stop the current measurement to start another.',
     exportProject: 'Export project',
     exportMeasurement: 'Export measurement',
     emptyTitle: 'No measurements yet',
@@ -48,12 +47,10 @@ export const projects = {
     message_one: 'Its measurement, photos and notes are deleted too. This cannot be undone.',
     message_other:
       'Its {{count, number}} measurements, with their photos and notes, are deleted too. This cannot be undone.',
-    inProgress: 'Stop its measurement first',
   },
   deleteMeasurement: {
     action: 'Delete measurement',
     title: 'Delete “{{name}}”?',
     message: 'Its levels, photos and notes are deleted too. This cannot be undone.',
-    inProgress: 'Stop the measurement first',
   },
 } as const;

@@ -21,7 +21,6 @@ export const settings = {
   },
   deleteAll: {
     action: 'Delete all data',
-    inProgress: 'Stop the running measurement first',
     title: 'Delete all data?',
     message:
       'This removes every project, measurement, photo, calibration, template and setting from this device. It cannot be undone. Your subscription is not affected.',

@@ -20,7 +20,7 @@ export const setup = {
     delay: 'Start delay',
     delayHint: 'Keeps your tap and footsteps out of the measurement.',
     limit: 'LAeq limit',
-    limitHint: 'Optional. Drawn on the charts and compared in the report.',
+    limitHint: 'Optional. Shown on charts and in the report.',
   },
   series: 'Settings and site conditions are carried over.',
   checks: {
@@ -31,7 +31,7 @@ export const setup = {
       granted: 'Location allowed',
       grantedDetail: 'Saved at the start and with each photo',
       missing: 'Location not allowed',
-      missingDetail: 'The report will say “Position not recorded”',
+      missingDetail: 'Reports will have no position',
       allow: 'Allow location',
     },
     camera: {
@@ -53,7 +53,7 @@ export const setup = {
     title: 'Microphone access is off',
     message: 'Levelbook needs the microphone to measure. It stores levels, never audio.',
   },
-  inProgress: 'Stop “{{name}}” before you start another measurement.',
+  inProgress: 'Stop the current measurement to start another.',
   unitMissing: 'Choose which microphone is connected.',
   inputMissing: 'Connect a microphone to start.',
   startFailures: {

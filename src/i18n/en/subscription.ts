@@ -32,7 +32,7 @@ export const subscription = {
   manage: 'Change or cancel your plan in your app store account.',
   features: {
     title: 'What you get',
-    footnote: 'If Premium ends, every project and result that you have stays readable.',
+    footnote: 'If Premium ends, your projects and results stay readable.',
     included: 'Included',
     notIncluded: 'Not included',
     summary: '{{name}}. Free: {{free}}. Premium: {{premium}}.',
@@ -72,6 +72,6 @@ export const subscription = {
     cancelled: 'The purchase was cancelled. You have not been charged.',
     declined: 'The payment was declined. Check the payment method in your store account.',
     offline: 'You are offline. Connect to the internet to subscribe or restore.',
-    unreachable: 'The store could not be reached. Try again in a moment.',
+    unreachable: 'The store could not be reached.',
   },
 } as const;

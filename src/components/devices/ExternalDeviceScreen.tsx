@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CalibrationHistory } from '@/components/calibration/CalibrationHistory';
-import { openCalibration } from '@/components/calibration/open-calibration';
 import {
   Button,
   goBack,
@@ -23,31 +22,11 @@ import { DeviceFields } from './DeviceFields';
 import { DeviceSummaryCard } from './DeviceSummaryCard';
 import { UnitActions } from './UnitActions';
 
-export function BuiltInDeviceScreen({ status }: { status: DeviceStatus }) {
-  const { t } = useTranslation();
-  const deviceId = status.device.id;
-  return (
-    <Screen
-      header={<NavBar title={t('devices.detail.title')} />}
-      footer={
-        <Button
-          label={t('calibration.enterOffset')}
-          onPress={() => openCalibration({ deviceId })}
-        />
-      }
-    >
-      <DeviceSummaryCard status={status} />
-      <Notice tone="neutral" message={t('calibration.manual.builtinMessage')} />
-      <CalibrationHistory deviceId={deviceId} />
-    </Screen>
-  );
-}
-
 export function ExternalDeviceScreen({ status }: { status: DeviceStatus }) {
   const { t } = useTranslation();
   const { device, calibration } = status;
   const otherUnits = useOtherUnits(device);
-  const saving = useUpdateDeviceDetails(device.id);
+  const saveMutation = useUpdateDeviceDetails(device.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createDeviceFormSchema(otherUnits)),
     defaultValues: getDeviceFormValues(device),
@@ -73,8 +52,10 @@ export function ExternalDeviceScreen({ status }: { status: DeviceStatus }) {
         <Button
           label={t('common.save')}
           isDisabled={!isDirty}
-          isBusy={saving.isPending}
-          onPress={handleSubmit((details) => saving.mutate(details, { onSuccess: leaveAfterSave }))}
+          isBusy={saveMutation.isPending}
+          onPress={handleSubmit((details) =>
+            saveMutation.mutate(details, { onSuccess: leaveAfterSave }),
+          )}
         />
       }
     >
