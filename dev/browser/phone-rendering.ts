@@ -1,4 +1,4 @@
-import { type ForwardedRef, type ReactNode, useId, useLayoutEffect } from 'react';
+import { type ForwardedRef, type ReactNode, useEffect, useId } from 'react';
 import {
   Dimensions,
   StyleSheet,
@@ -12,6 +12,8 @@ import {
 import type { StoreApi } from 'zustand';
 
 import type { PreviewSettings } from './preview-settings';
+
+const FIT_DELAY_MS = 50;
 
 type Render<Props> = (props: Props, ref: ForwardedRef<HTMLElement>) => ReactNode;
 
@@ -48,9 +50,10 @@ function fitText(element: HTMLElement): void {
 
 function usePhoneText(props: TextProps): TextProps {
   const id = useId();
-  useLayoutEffect(() => {
+  useEffect(() => {
     const element = props.adjustsFontSizeToFit && document.getElementById(id);
-    if (element) fitText(element);
+    // After a resize the parents can render later than the text.
+    if (element) setTimeout(() => fitText(element), FIT_DELAY_MS);
   });
   return useScaledText(props.adjustsFontSizeToFit ? { ...props, id } : props);
 }

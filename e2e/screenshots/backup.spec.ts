@@ -1,8 +1,9 @@
-import { expect } from '@playwright/test';
+import type { FileChooser } from '@playwright/test';
 
-import { test } from '../support/fixtures';
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
 
-async function chooseFile(app, file) {
+async function chooseFile(app: AppDriver, file: Parameters<FileChooser['setFiles']>[0]) {
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressButton('Choose backup file');
   await (await fileChooser).setFiles(file);
@@ -16,7 +17,7 @@ test('backup, then restore beside the original', async ({ app, takeScreenshots }
   await app.navigate('/restore');
   await takeScreenshots('backup/restore-empty');
   await chooseFile(app, await download.path());
-  await expect(app.getText('This project is already on this phone')).toBeVisible();
+  await expect(app.getText('You already have this project')).toBeVisible();
   await takeScreenshots('backup/restore-duplicate');
 });
 
@@ -32,4 +33,13 @@ test('restore of another file', async ({ app, takeScreenshots }) => {
   await chooseFile(app, { name: 'a.zip', mimeType: 'application/zip', buffer: Buffer.alloc(99) });
   await expect(app.getText('This file is not a Levelbook backup.')).toBeVisible();
   await takeScreenshots('backup/restore-refused');
+});
+
+test('backup in progress', async ({ app, page, takeScreenshots }) => {
+  await app.open('/projects/demo-depot/backup', { demos: ['depot'] });
+  await page.evaluate(() => {
+    window.levelbook.services.clock.yieldToEventLoop = () => new Promise(() => {});
+  });
+  await app.pressButton('Share backup');
+  await takeScreenshots('backup/writing');
 });

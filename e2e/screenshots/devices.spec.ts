@@ -1,3 +1,4 @@
+import { declareReadStateTests } from '../support/read-states';
 import type { AppDriver } from '../support/app-driver';
 import { test } from '../support/fixtures';
 
@@ -58,14 +59,4 @@ test('other inputs', async ({ app, takeScreenshots }) => {
   await takeScreenshots('devices/not-found');
 });
 
-for (const [recordReads, name] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
-  test(name, async ({ app, takeScreenshots }) => {
-    await app.open();
-    await app.configure({ recordReads });
-    await app.navigate('/devices');
-    await takeScreenshots(`devices/${name}`);
-  });
-}
+declareReadStateTests('/devices', 'devices/');

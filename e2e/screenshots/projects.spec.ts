@@ -1,3 +1,4 @@
+import { declareReadStateTests } from '../support/read-states';
 import { test } from '../support/fixtures';
 
 test('empty list and form', async ({ app, page, takeScreenshots }) => {
@@ -79,19 +80,29 @@ test('failed save', async ({ app, page, takeScreenshots }) => {
   await takeScreenshots('projects/form-failed-save');
 });
 
-for (const [recordReads, name] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
-  test(name, async ({ app, takeScreenshots }) => {
-    await app.open('/', { demos: ['depot'] });
-    await app.configure({ recordReads });
-    await app.navigate('/projects/demo-depot');
-    await takeScreenshots(`projects/detail-${name}`);
-  });
-}
+declareReadStateTests('/projects/demo-depot', 'projects/detail-');
 
 test('deleted project', async ({ app, takeScreenshots }) => {
   await app.open('/projects/deleted');
   await takeScreenshots('projects/not-found');
+});
+
+test('list that cannot be read', async ({ app, page, takeScreenshots }) => {
+  await app.open('/', { demos: ['depot'] });
+  await page.evaluate(async () => {
+    const { records, keyValueStore } = window.levelbook.services;
+    const project = await records.projects.find('demo-depot');
+    keyValueStore.getAllKeys = () => Promise.reject(new Error('Injected failure of a read'));
+    // A write makes the list read again.
+    if (project) await records.projects.save(project);
+  });
+  await app.getText('Could not load this').waitFor();
+  await takeScreenshots('projects/list-error');
+});
+
+test('24 h measurement and its actions', async ({ app, page, takeScreenshots }) => {
+  await app.open('/projects/demo-survey', { demos: ['survey'], tier: 'premium' });
+  await takeScreenshots('projects/detail-24h');
+  await page.getByRole('button', { name: /, 24 h, / }).click({ delay: 800 });
+  await takeScreenshots('projects/measurement-menu');
 });

@@ -1,3 +1,4 @@
+import { declareReadStateTests } from '../support/read-states';
 import { test } from '../support/fixtures';
 
 test('settings', async ({ app, takeScreenshots }) => {
@@ -20,3 +21,5 @@ test('free tier during a measurement', async ({ app, takeScreenshots }) => {
   await app.navigate('/settings');
   await takeScreenshots('settings/measuring');
 });
+
+declareReadStateTests('/settings', 'settings/');

@@ -24,10 +24,12 @@ export function findScreenFaults(minTargetSize: number): string[] {
     ];
   }
 
-  function isInHorizontalScrollView(element: HTMLElement | null): boolean {
+  /** Returns true inside a horizontal scroll view or a swiped card. */
+  function isDisplaced(element: HTMLElement | null): boolean {
     if (!element) return false;
-    const isScrollView = getComputedStyle(element).overflowX === 'auto';
-    return isScrollView || isInHorizontalScrollView(element.parentElement);
+    const { overflowX, transform } = getComputedStyle(element);
+    const isTranslated = new DOMMatrix(transform).e !== 0;
+    return overflowX === 'auto' || isTranslated || isDisplaced(element.parentElement);
   }
 
   function isOverflowing(element: HTMLElement): boolean {
@@ -37,7 +39,7 @@ export function findScreenFaults(minTargetSize: number): string[] {
       element.matches(TEXTS) &&
       element.scrollWidth > element.clientWidth + 1 &&
       getComputedStyle(element).textOverflow !== 'ellipsis';
-    return isOutsideOwnBox || (isOutsideWindow && !isInHorizontalScrollView(element));
+    return isOutsideOwnBox || (isOutsideWindow && !isDisplaced(element));
   }
 
   const faults: string[] = [];

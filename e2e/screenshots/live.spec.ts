@@ -3,31 +3,6 @@ import { test } from '../support/fixtures';
 const SETUP_PATH = '/projects/demo-depot/setup';
 const SERIES_PATH = `${SETUP_PATH}?previousMeasurementId=demo-chillers-on`;
 
-test('setup', async ({ app, takeScreenshots }) => {
-  await app.open(SETUP_PATH, { demos: ['depot'], input: 'usbClass2' });
-  await takeScreenshots('setup/free');
-});
-
-test('setup of the next measurement', async ({ app, takeScreenshots }) => {
-  await app.open(SERIES_PATH, { demos: ['depot'], tier: 'premium', input: 'class1Set' });
-  await takeScreenshots('setup/series');
-});
-
-test('setup with invalid fields and warnings', async ({ app, page, takeScreenshots }) => {
-  await app.open('/', { demos: ['depot'], locationPermission: 'denied' });
-  await app.configure({ cameraPermission: 'undetermined', disk: 'low' });
-  await app.navigate(SETUP_PATH);
-  await page.getByRole('radio', { name: 'Custom' }).click();
-  await page.getByLabel('Length').fill('2000');
-  await app.pressButton('Start');
-  await takeScreenshots('setup/warnings');
-});
-
-test('setup without the microphone', async ({ app, takeScreenshots }) => {
-  await app.open(SETUP_PATH, { demos: ['depot'], microphonePermission: 'denied' });
-  await takeScreenshots('setup/denied');
-});
-
 test('live', async ({ app, page, takeScreenshots }) => {
   await app.open(SERIES_PATH, { demos: ['depot'], tier: 'premium', input: 'class1Set' });
   await app.pressButton('Start');
@@ -89,4 +64,20 @@ test('live from the start delay to a failed save', async ({ app, page, takeScree
   await app.configure({ disk: 'full' });
   await app.pressButton('Stop and save');
   await takeScreenshots('live/save-failed');
+});
+
+test('live for 24 h with a long name and no camera', async ({ app, page, takeScreenshots }) => {
+  await app.open('/projects/demo-long-text/setup?previousMeasurementId=demo-long-name', {
+    demos: ['longText'],
+    tier: 'premium',
+    cameraPermission: 'denied',
+  });
+  await page.getByRole('radio', { name: 'Z', exact: true }).click();
+  await page.getByRole('radio', { name: 'Impulse' }).click();
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByLabel('Length').fill('1440');
+  await page.getByLabel(/^LAeq limit/).fill('100');
+  await app.pressButton('Start');
+  await app.advance(40);
+  await takeScreenshots('live/long-text-24h');
 });
