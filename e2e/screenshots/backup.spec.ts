@@ -38,7 +38,7 @@ test('restore of another file', async ({ app, takeScreenshots }) => {
 test('backup in progress', async ({ app, page, takeScreenshots }) => {
   await app.open('/projects/demo-depot/backup', { demos: ['depot'] });
   await page.evaluate(() => {
-    window.levelbook.services.clock.yieldToEventLoop = () => new Promise(() => {});
+    window.levelbook.services.shareSheet.shareFile = () => new Promise(() => {});
   });
   await app.pressButton('Share backup');
   await takeScreenshots('backup/writing');

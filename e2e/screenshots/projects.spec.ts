@@ -106,3 +106,19 @@ test('24 h measurement and its actions', async ({ app, page, takeScreenshots }) 
   await page.getByRole('button', { name: /, 24 h, / }).click({ delay: 800 });
   await takeScreenshots('projects/measurement-menu');
 });
+
+test('list that is loading', async ({ app, page, takeScreenshots }) => {
+  // The first read starts at launch, before app.configure could hold it.
+  await page.addInitScript(() => {
+    Object.defineProperty(window, 'levelbook', {
+      configurable: true,
+      set(preview: Window['levelbook']) {
+        preview.services.records.projects.list = () => new Promise(() => {});
+        Object.defineProperty(window, 'levelbook', { value: preview });
+      },
+    });
+  });
+  await app.open();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await takeScreenshots('projects/list-loading');
+});

@@ -64,10 +64,10 @@ export async function createScreenshotTaker(page: Page): Promise<ScreenshotTaker
     // The app can miss a colour scheme change that arrives in the same frame as a resize.
     await page.emulateMedia({ colorScheme });
     await waitForFrames(page);
-    await page.evaluate((value) => window.levelbook?.configure({ fontScale: value }), fontScale);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     await waitForFrames(page);
+    await page.evaluate((value) => window.levelbook?.configure({ fontScale: value }), fontScale);
     await page.waitForTimeout(SETTLE_TIME_MS);
     await resetClippedViews(page);
   }

@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   compactCard: {
     flexGrow: 1,
     flexDirection: 'row',
-    minHeight: 112,
+    minHeight: 96,
     gap: 0,
     padding: 0,
     paddingLeft: spacing.md,

@@ -36,14 +36,20 @@ export function LiveLayout({ measurement }: { measurement: Measurement }) {
       </Column>
     </>
   );
-  const charts = hasSaveFailed ? (
-    <Notice
-      tone="danger"
-      title={t('live.saveFailed.title')}
-      message={t('live.saveFailed.message')}
-    />
-  ) : (
-    <LiveCharts measurement={measurement} layout={chartLayout} />
+  const charts = (
+    <>
+      {hasSaveFailed && (
+        <Notice
+          tone="danger"
+          title={t('live.saveFailed.title')}
+          message={t('live.saveFailed.message')}
+        />
+      )}
+      {/* On a phone the notice needs the chart's space. */}
+      {(!hasSaveFailed || chartLayout === 'stacked') && (
+        <LiveCharts measurement={measurement} layout={chartLayout} />
+      )}
+    </>
   );
 
   // LiveControls keeps its position in the tree, so that a note being typed survives a rotation.
@@ -61,7 +67,11 @@ export function LiveLayout({ measurement }: { measurement: Measurement }) {
         </ScrollPane>
         <LiveControls measurement={measurement} isCompact={isCompact} />
       </Column>
-      {sideColumn === 'charts' && <Column style={styles.chartColumn}>{charts}</Column>}
+      {sideColumn === 'charts' && (
+        <Column gap={gap} style={styles.chartColumn}>
+          {charts}
+        </Column>
+      )}
     </Row>
   );
 }

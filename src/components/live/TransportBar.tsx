@@ -1,3 +1,4 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useMutation } from '@tanstack/react-query';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Pause from 'lucide-react-native/icons/pause';
@@ -56,7 +57,7 @@ export function TransportBar({ measurement, isCompact }: TransportBarProps) {
       />
       <ConfirmDialog
         isOpen={isConfirmingStop && isActive}
-        icon={Square}
+        icon={CircleStop}
         title={t('live.confirmStop.title')}
         message={t('live.confirmStop.message')}
         confirmLabel={t('live.confirmStop.confirm')}

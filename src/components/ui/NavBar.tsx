@@ -12,6 +12,7 @@ import { goBack } from './go-back';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const WIDE_SIDE_WIDTH = 88;
 const LEADING_ICONS = { back: ChevronLeft, close: X, minimize: ChevronDown };
 
 interface NavBarProps {
@@ -34,10 +35,12 @@ export function NavBar({
 }: NavBarProps) {
   const { t } = useTranslation();
   const label = leadingLabel ?? t(`common.${leading === 'minimize' ? 'close' : leading}`);
+  // Equal bases centre the title, and a wide one holds a text button or two icons.
+  const flexBasis = leading === 'cancel' || trailing ? WIDE_SIDE_WIDTH : sizes.touchTarget;
 
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={[styles.side, { flexBasis }]}>
         {leading === 'cancel' ? (
           <NavBarButton variant="mutedLink" label={label} onPress={onLeadingPress} />
         ) : (
@@ -60,7 +63,7 @@ export function NavBar({
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, { flexBasis }]}>{trailing}</View>
     </View>
   );
 }
@@ -77,8 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xxs,
   },
-  // Equal bases centre the title; neither side shrinks below a text button.
-  side: { flexGrow: 1, flexBasis: 84, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
   title: { textAlign: 'center' },
   textButton: { flexShrink: 0, paddingHorizontal: 14 },
