@@ -41,7 +41,9 @@ function OpenSheet({ title, isDirty = false, onClose, children }: Omit<SheetProp
   const scheme = useScheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // The library keeps the old inset when a rotation changes it after the window's height.
+  const [topInset] = useState(insets.top);
   const modalRef = useRef<BottomSheetModal>(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -89,7 +91,9 @@ function OpenSheet({ title, isDirty = false, onClose, children }: Omit<SheetProp
         ref={modalRef}
         accessible={false}
         stackBehavior="push"
-        topInset={insets.top + spacing.sm}
+        topInset={topInset}
+        // After a rotation the library does not move a sheet whose new position is exactly 0.
+        maxDynamicContentSize={height - topInset - spacing.sm}
         enablePanDownToClose={!isDirty}
         keyboardBehavior="interactive"
         keyboardBlurBehavior="restore"
