@@ -40,4 +40,6 @@ function createScreenProject(platform) {
 
 module.exports = {
   projects: [unitProject, createScreenProject('ios'), createScreenProject('android')],
+  // Each screen test file leaves its module graph in the worker, which then slows down severalfold.
+  workerIdleMemoryLimit: '1GB',
 };
