@@ -80,7 +80,7 @@ export function NotFoundState({ title }: { title?: string }) {
       icon={SearchX}
       tone="neutral"
       title={title ?? t('common.notFound.page')}
-      message={t('common.notFound.message')}
+      message={t(title ? 'common.notFound.deleted' : 'common.notFound.outdatedLink')}
     >
       <Button label={t('common.goToProjects')} onPress={() => router.dismissTo('/')} />
     </EmptyState>

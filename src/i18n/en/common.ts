@@ -31,7 +31,8 @@ export const common = {
     page: 'Screen not found',
     project: 'Project not found',
     measurement: 'Measurement not found',
-    message: 'It may have been deleted.',
+    deleted: 'It may have been deleted.',
+    outdatedLink: 'The link is out of date.',
   },
   errors: {
     loadTitle: 'Could not load this',
