@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveRow, ConfirmDialog, ListGroup, ListRow } from '@/components/ui';
+import { ActionRow, ConfirmDialog, ListGroup, ListRow } from '@/components/ui';
 import type { Device } from '@/core/records';
 import { useRemoveDevice } from '@/hooks/useDevices';
 import { useMeasurementInProgress } from '@/hooks/useRecorder';
@@ -27,8 +27,10 @@ export function UnitActions({ device, onRemoved }: { device: Device; onRemoved()
           subtitle={t('devices.addUnit.hint')}
           onPress={() => setOpenDialog('add')}
         />
-        <DestructiveRow
-          title={t('devices.remove.action')}
+        <ActionRow
+          icon={Trash}
+          isDestructive
+          label={t('devices.remove.action')}
           disabledReason={isInUse ? t('common.stopMeasurementFirst') : undefined}
           onPress={() => setOpenDialog('remove')}
         />

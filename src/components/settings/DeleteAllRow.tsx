@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestructiveRow, ConfirmDialog } from '@/components/ui';
+import { ActionRow, ConfirmDialog } from '@/components/ui';
 import { useRecorderState } from '@/hooks/useRecorder';
 import { useDeleteAllData } from '@/hooks/useStoredData';
 import { isRecorderBusy } from '@/lib/recording/recorder-state';
@@ -26,8 +26,10 @@ export function DeleteAllRow() {
 
   return (
     <>
-      <DestructiveRow
-        title={t('settings.deleteAll.action')}
+      <ActionRow
+        icon={Trash}
+        isDestructive
+        label={t('settings.deleteAll.action')}
         disabledReason={isMeasuring ? t('common.stopMeasurementFirst') : undefined}
         onPress={() => setIsConfirming(true)}
       />

@@ -2,21 +2,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconComponent } from './Icon';
+import { ActionRow, type MenuAction } from './ActionRow';
 import { IconButton } from './IconButton';
 import { Column } from './Layout';
-import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
-
-export interface MenuAction {
-  label: string;
-  icon: IconComponent;
-  onPress(): void;
-  isDestructive?: boolean;
-  isLocked?: boolean;
-  /** Disables the action and is shown under its label. */
-  disabledReason?: string;
-}
 
 interface ActionMenuProps {
   title: string;
@@ -33,21 +22,13 @@ export function ActionSheet({
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <Column>
-        {actions.map(({ label, icon, onPress, isDestructive, isLocked, disabledReason }) => (
-          <ListRow
-            key={label}
-            title={label}
-            titleColor={disabledReason ? 'textMuted' : isDestructive ? 'danger' : 'text'}
-            subtitle={disabledReason}
-            icon={icon}
-            tone={isDestructive && !disabledReason ? 'danger' : 'neutral'}
-            hasChevron={false}
-            isLocked={isLocked}
-            isDisabled={disabledReason !== undefined}
-            isDimmed={false}
+        {actions.map((action) => (
+          <ActionRow
+            key={action.label}
+            {...action}
             onPress={() => {
               onClose();
-              onPress();
+              action.onPress();
             }}
           />
         ))}

@@ -61,7 +61,8 @@ export function Screen({
     >
       {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
       <View style={sideInsets}>
-        <View style={column}>
+        {/* Always wide, so that Back stays in one position from screen to screen. */}
+        <View style={[styles.column, styles.wide]}>
           {hasBanner && banner}
           {header}
         </View>

@@ -43,7 +43,7 @@ function ToastCard({ toast }: { toast: Toast }) {
   }, [toast, tone]);
 
   return (
-    <View style={[styles.host, { top: insets.top + sizes.button }]}>
+    <View style={[styles.host, { top: insets.top + sizes.button + spacing.sm }]}>
       <Animated.View entering={FadeIn.duration(motion.fadeMs)} style={styles.toast}>
         <Icon icon={TONE_ICONS[tone]} color={tone} />
         <Text role="alert" variant="bodyStrong" style={styles.message}>

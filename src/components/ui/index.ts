@@ -1,10 +1,10 @@
-export { ActionMenu, ActionSheet, type MenuAction } from './ActionMenu';
+export { ActionMenu, ActionSheet } from './ActionMenu';
+export { ActionRow, type MenuAction } from './ActionRow';
 export { Button } from './Button';
 export { Card, HeroCard } from './Card';
 export { CardList } from './CardList';
 export { ChoiceRow, SwitchIndicator, SwitchRow } from './ChoiceRows';
 export { ConfirmDialog } from './ConfirmDialog';
-export { DestructiveRow } from './DestructiveRow';
 export { EmptyState, ErrorState, NotFoundState } from './EmptyState';
 export { Field } from './Field';
 export { FormDecimalField, FormTextField } from './FormFields';
