@@ -32,5 +32,3 @@ export const SIMULATED_INPUTS = {
   },
   other: { ...MONO_FORMAT, name: 'USB Audio Device', isBuiltIn: false, fullScaleDb: 120 },
 } satisfies Record<string, SimulatedInput>;
-
-export type SimulatedInputName = keyof typeof SIMULATED_INPUTS;
