@@ -140,6 +140,12 @@ describe('Intervals', () => {
     expect(await screen.findByLabelText(/^Day-evening-night level, 66\.4/)).toBeOnTheScreen();
   });
 
+  it('shows the date once, on the first row after midnight', async () => {
+    const overrides = { startedAt: '2027-01-10T23:58:00.000Z' };
+    await openScreen(INTERVALS_URL, { overrides, samples: { spanS: 300 } });
+    expect(await screen.findAllByText('11 Jan')).toHaveLength(1);
+  });
+
   it('renders only the rows in view', async () => {
     await openScreen(INTERVALS_URL, { samples: { spanS: 4 * 3600 } });
     await press('1 min', 'radio');

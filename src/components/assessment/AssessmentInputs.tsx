@@ -3,7 +3,9 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MeasurementChoiceList } from '@/components/projects/MeasurementChoiceList';
 import { ListGroup, ListRow, Section, Sheet } from '@/components/ui';
+import { formatTimeSpan } from '@/core/format/times';
 import type { Measurement } from '@/core/records';
 import { usePostCalibration } from '@/hooks/usePostCalibration';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
@@ -13,7 +15,6 @@ import { describeResidual, formatAssessmentValues } from '@/lib/assessment/sourc
 
 import { CorrectionSheet } from './CorrectionSheet';
 import { EDIT_ACTION } from './edit-action';
-import { ResidualList } from './ResidualList';
 
 interface AssessmentInputsProps {
   measurement: Measurement;
@@ -42,7 +43,10 @@ export function AssessmentInputs({ measurement, assessment, candidates }: Assess
         <ListRow
           icon={VolumeOff}
           title={t('assessment.residual.chosen', { name: residual.name })}
-          subtitle={describeResidual({ measurement: residual, postCalibration })}
+          subtitle={describeResidual(
+            { measurement: residual, postCalibration },
+            formatTimeSpan(residual, residual.spanS),
+          )}
           isLocked={isLocked}
           onPress={() => runGated(EDIT_ACTION, () => setOpenSheet('residual'))}
         />
@@ -59,10 +63,11 @@ export function AssessmentInputs({ measurement, assessment, candidates }: Assess
         title={t('assessment.residual.choose')}
         onClose={closeSheet}
       >
-        <ResidualList
-          candidates={candidates}
-          selectedId={residual.id}
-          onSelect={(residualId) => saveResidual(residualId, { onSuccess: closeSheet })}
+        <MeasurementChoiceList
+          role="radio"
+          measurements={candidates}
+          selectedIds={[residual.id]}
+          onPress={(residualId) => saveResidual(residualId, { onSuccess: closeSheet })}
         />
       </Sheet>
       {openSheet === 'correction' && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
+import { MeasurementChoiceList } from '@/components/projects/MeasurementChoiceList';
 import { Button, Card, Column, EmptyState, IconBadge, Section, Text } from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
@@ -9,7 +10,6 @@ import { useMeasurementInProgress } from '@/hooks/useRecorder';
 import { useSaveResidual } from '@/hooks/useSourceAssessment';
 
 import { EDIT_ACTION } from './edit-action';
-import { ResidualList } from './ResidualList';
 
 interface ResidualPromptProps {
   measurement: Measurement;
@@ -50,10 +50,12 @@ export function ResidualPrompt({ measurement, candidates }: ResidualPromptProps)
         </Column>
       </Card>
       <Section title={t('assessment.residual.choose')} footnote={t('assessment.residual.order')}>
-        <ResidualList
-          candidates={candidates}
+        <MeasurementChoiceList
+          role="radio"
+          measurements={candidates}
+          selectedIds={[]}
           isLocked={!isAllowed(EDIT_ACTION)}
-          onSelect={(residualId) => runGated(EDIT_ACTION, () => saveResidual(residualId))}
+          onPress={(residualId) => runGated(EDIT_ACTION, () => saveResidual(residualId))}
         />
       </Section>
     </>

@@ -96,7 +96,7 @@ export function ExportScreen({ choices, initial }: ExportScreenProps) {
             />
             <MeasurementPicker
               choices={choices}
-              selected={request.measurements}
+              selectedMeasurements={request.measurements}
               onToggle={actions.toggleMeasurement}
               onSelectAll={actions.setAllSelected}
             />

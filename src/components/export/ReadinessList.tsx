@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Gauge from 'lucide-react-native/icons/gauge';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Gauge from 'lucide-react-native/icons/gauge';
 import User from 'lucide-react-native/icons/user';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openCalibration } from '@/components/calibration/open-calibration';
-import { type IconComponent, ListGroup, ListRow, Section, Sheet, Text } from '@/components/ui';
+import { type IconComponent, ListGroup, ListRow, Section, Text } from '@/components/ui';
 import { MAX_DRIFT_DB } from '@/core/calibration/tolerances';
 import type { Measurement, UnitSystem } from '@/core/records';
 import { formatQuantity } from '@/core/units';
 import { type Concern, type ConcernKind, MAX_WIND_SPEED_MPS } from '@/lib/export/readiness';
 import type { Tone } from '@/theme';
 
-import { ConditionForm } from './ConditionForm';
+import { ConcernSheet } from './ConcernSheet';
 
 const APPEARANCES: Record<ConcernKind, { icon: IconComponent; tone: Tone }> = {
   drift: { icon: Gauge, tone: 'danger' },
@@ -43,14 +43,7 @@ interface ReadinessListProps {
 /** Lists what a reviewer would question, each with a link to where it is dealt with. */
 export function ReadinessList({ concerns, units }: ReadinessListProps) {
   const { t } = useTranslation();
-
   const [openConcern, setOpenConcern] = useState<Concern>();
-  const [isDirty, setIsDirty] = useState(false);
-
-  function closeSheet(): void {
-    setOpenConcern(undefined);
-    setIsDirty(false);
-  }
 
   const getTitle = ({ kind }: Concern) =>
     t(`exporting.readiness.concerns.${kind}.title`, {
@@ -102,28 +95,15 @@ export function ReadinessList({ concerns, units }: ReadinessListProps) {
         )}
       </ListGroup>
       {openConcern && (
-        <Sheet isOpen title={getTitle(openConcern)} isDirty={isDirty} onClose={closeSheet}>
-          {(openConcern.kind === 'operator' || openConcern.kind === 'weather') && (
-            <ConditionForm
-              name={openConcern.kind}
-              measurements={openConcern.measurements}
-              onDirtyChange={setIsDirty}
-              onDone={closeSheet}
-            />
-          )}
-          <ListGroup>
-            {openConcern.measurements.map((measurement) => (
-              <ListRow
-                key={measurement.id}
-                title={measurement.name}
-                onPress={() => {
-                  closeSheet();
-                  openRemedy(openConcern.kind, measurement);
-                }}
-              />
-            ))}
-          </ListGroup>
-        </Sheet>
+        <ConcernSheet
+          title={getTitle(openConcern)}
+          concern={openConcern}
+          onSelect={(measurement) => {
+            setOpenConcern(undefined);
+            openRemedy(openConcern.kind, measurement);
+          }}
+          onClose={() => setOpenConcern(undefined)}
+        />
       )}
     </Section>
   );

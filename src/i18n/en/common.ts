@@ -11,6 +11,7 @@ export const common = {
   edit: 'Edit',
   save: 'Save',
   undo: 'Undo',
+  showMore: 'Show {{count}} more',
   retry: 'Try again',
   moreActions: 'More actions',
   openSystemSettings: 'Open system settings',

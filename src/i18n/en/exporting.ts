@@ -24,7 +24,6 @@ export const exporting = {
     title: 'Measurements · {{selectedCount}} of {{totalCount}}',
     selectAll: 'Select all',
     selectNone: 'Select none',
-    showMore: 'Show {{count}} more',
     noneSelected: 'Select at least one measurement',
     inProgress: 'A measurement in progress can be exported once it has stopped.',
     unreadable_one: '{{count}} damaged measurement cannot be exported.',

@@ -14,7 +14,6 @@ import {
   type Qualification,
   type QualifiedMeasurement,
 } from '@/lib/report/qualifications';
-import { formatMeasurementPeriod } from '@/lib/report/report-times';
 
 import type { AssessedSource, SourceAssessmentResult } from './source-assessment';
 
@@ -101,10 +100,10 @@ export function getAssessmentWarnings(assessment: AssessedSource): Qualification
   ]);
 }
 
-/** Returns when the residual was measured and what qualifies it. */
-export function describeResidual(residual: QualifiedMeasurement): string {
+/** Returns periodText followed by what qualifies the residual. */
+export function describeResidual(residual: QualifiedMeasurement, periodText: string): string {
   const titles = getQualifications(residual).map(({ title }) => title);
-  return [formatMeasurementPeriod(residual.measurement), ...titles].join(' · ');
+  return [periodText, ...titles].join(' · ');
 }
 
 /** Returns the outcome as a few short phrases. */

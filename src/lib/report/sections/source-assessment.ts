@@ -17,11 +17,13 @@ import { type Content, html } from '../markup/html';
 import { renderSymbol } from '../markup/symbols';
 import type { QualifiedMeasurement } from '../qualifications';
 import type { ReportEntry } from '../report-data';
+import { formatMeasurementPeriod } from '../report-times';
 
 /** The residual need not be in the report, so its row identifies and qualifies it. */
 function renderResidual(residual: QualifiedMeasurement): Content {
   const name = renderTypedText(residual.measurement.name);
-  return html`${name}<span class="detail">${describeResidual(residual)}</span>`;
+  const detail = describeResidual(residual, formatMeasurementPeriod(residual.measurement));
+  return html`${name}<span class="detail">${detail}</span>`;
 }
 
 function renderWorkingPart(part: WorkingPart): Content {
