@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/app-driver';
 import { test } from '../support/fixtures';
+import { declareReadStateTests } from '../support/read-states';
 
 const LONG_NAME = 'North-Western Metropolitan Water and Sewerage Undertakings, quarterly return';
 
@@ -73,14 +74,4 @@ test('drag', async ({ app, page, takeScreenshots }) => {
   await takeScreenshots('templates/drag');
 });
 
-for (const [recordReads, name] of [
-  ['pending', 'loading'],
-  ['failing', 'error'],
-] as const) {
-  test(name, async ({ app, takeScreenshots }) => {
-    await app.open();
-    await app.configure({ recordReads });
-    await app.navigate('/templates');
-    await takeScreenshots(`templates/${name}`);
-  });
-}
+declareReadStateTests('/templates', 'templates/');

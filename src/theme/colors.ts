@@ -31,7 +31,7 @@ const light = {
   dangerSolid: '#BE123C',
   onDangerSolid: '#FFFFFF',
   chartTrace: '#0891B2',
-  chartHandle: '#C96A04',
+  chartHandle: '#D97706',
   switchTrack: '#0891B2',
   switchThumb: '#FFFFFF',
 };

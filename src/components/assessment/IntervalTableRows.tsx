@@ -14,7 +14,14 @@ import { formatIntervalRow, INTERVAL_COLUMNS } from '@/lib/assessment/interval-t
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import { radii, spacing } from '@/theme';
 
-const FITTED_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, align: 'right' } as const;
+// Five columns share the width of a phone.
+const MAX_FONT_SCALE = 1.25;
+const FITTED_TEXT = {
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  align: 'right',
+} as const;
 
 /** Hidden from screen readers, since each row speaks its own column names. */
 export function HeadingRow({ isStacked }: { isStacked: boolean }) {
@@ -33,7 +40,7 @@ export function HeadingRow({ isStacked }: { isStacked: boolean }) {
             key={field}
             style={[styles.levelColumn, field === 'lmax' && styles.maximumColumn, styles.symbol]}
           >
-            <LevelSymbol subscript={subscript} />
+            <LevelSymbol subscript={subscript} maxFontScale={MAX_FONT_SCALE} />
           </View>
         ))}
         <Text
@@ -78,7 +85,7 @@ export const IntervalTableRow = memo(function IntervalTableRow({
     t('assessment.intervals.spokenCoverage', { coverage }),
   ]).join('. ');
   const caption = (
-    <Row isWrapping style={styles.caption}>
+    <Row isWrapping rowGap="xxs">
       {isStacked && <Text variant="captionStrong">{time}</Text>}
       {isNewDate && (
         <Text variant="caption" color="textMuted">
@@ -139,7 +146,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   line: { flexDirection: 'row', alignItems: 'center' },
-  caption: { rowGap: 0 },
   exceededRow: { backgroundColor: colors.dangerTint },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   // Covers the rows that scroll behind the heading's rounded corners.

@@ -8,6 +8,7 @@ import { PHASE_TONES } from '@/components/live/phase-tones';
 import { Button, Column, EmptyState, goBack, Text, Touchable } from '@/components/ui';
 import { formatElapsed } from '@/core/format/durations';
 import type { Measurement } from '@/core/records';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useMediaCapture } from '@/hooks/useMedia';
 import { useElapsedS, useMeasurementInProgress, useRecorderState } from '@/hooks/useRecorder';
 import { useDependencies } from '@/providers/DependenciesProvider';
@@ -22,6 +23,7 @@ export function CameraPane({ measurement }: { measurement: Measurement }) {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const isShort = useIsShort();
   const { Viewfinder } = useDependencies().camera;
   const { takePhoto, isPending } = useMediaCapture(measurement);
   const viewfinderRef = useRef<ViewfinderHandle>(null);
@@ -48,22 +50,24 @@ export function CameraPane({ measurement }: { measurement: Measurement }) {
   }
 
   return (
-    <Column isFlexible gap="md" align="center" style={styles.pane}>
+    <Column isFlexible gap="md" align="center" style={[styles.pane, isShort && styles.sideBySide]}>
       <View style={styles.viewfinder}>
         <Viewfinder ref={viewfinderRef} onReady={handleReady} onError={handleError} />
       </View>
-      <MeasurementStatus measurementId={measurement.id} />
-      <Touchable
-        aria-label={t('capture.camera.takePhoto')}
-        aria-busy={isPending}
-        isDisabled={status !== 'ready' || isPending}
-        onPress={() => viewfinderRef.current && takePhoto(viewfinderRef.current, goBack)}
-        style={styles.shutter}
-      >
-        <View style={styles.shutterFace}>
-          {isPending && <ActivityIndicator color={colors.background} />}
-        </View>
-      </Touchable>
+      <Column gap="md" align="center" style={isShort && styles.sideControls}>
+        <MeasurementStatus measurementId={measurement.id} />
+        <Touchable
+          aria-label={t('capture.camera.takePhoto')}
+          aria-busy={isPending}
+          isDisabled={status !== 'ready' || isPending}
+          onPress={() => viewfinderRef.current && takePhoto(viewfinderRef.current, goBack)}
+          style={styles.shutter}
+        >
+          <View style={styles.shutterFace}>
+            {isPending && <ActivityIndicator color={colors.background} />}
+          </View>
+        </Touchable>
+      </Column>
     </Column>
   );
 }
@@ -88,6 +92,8 @@ function MeasurementStatus({ measurementId }: { measurementId: string }) {
 
 const useStyles = createThemedStyles((colors) => ({
   pane: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+  sideBySide: { flexDirection: 'row' },
+  sideControls: { width: 2 * SHUTTER_SIZE },
   viewfinder: {
     flex: 1,
     alignSelf: 'stretch',

@@ -15,6 +15,7 @@ import {
 import type { ExcludedRange, Measurement } from '@/core/records';
 import { useChartSize } from '@/hooks/useChartSize';
 import type { ChartViewport } from '@/hooks/useChartViewport';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMediaItems } from '@/hooks/useRecords';
 import { spacing } from '@/theme';
@@ -27,7 +28,7 @@ import { useChartGesture } from './useChartGesture';
 import { PanBar, ZoomButtons } from './ViewportControls';
 
 export const HISTORY_HEIGHT = 210;
-const WIDE_HISTORY_HEIGHT = 270;
+const TABLET_HISTORY_HEIGHT = 270;
 
 interface HistoryChartProps {
   measurement: Measurement;
@@ -48,7 +49,9 @@ interface HistoryChartProps {
 export function HistoryChart(props: HistoryChartProps) {
   const { measurement, overview, history, viewport, excludedRanges, leqDb, limitDb } = props;
   const { size, onLayout } = useChartSize();
-  const minHeight = useIsWide() ? WIDE_HISTORY_HEIGHT : HISTORY_HEIGHT;
+  const isWide = useIsWide();
+  const isShort = useIsShort();
+  const minHeight = isWide && !isShort ? TABLET_HISTORY_HEIGHT : HISTORY_HEIGHT;
   const { data: mediaItems } = useMediaItems(measurement.id);
   const { window } = viewport;
 

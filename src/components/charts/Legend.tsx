@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { LevelSymbol } from '@/components/levels';
 import { Row, Text } from '@/components/ui';
 import type { LevelSubscript } from '@/core/format/level-symbols';
-import { spacing } from '@/theme';
 
 export const SWATCH_SIZE = 12;
 
 export function Legend({ children }: { children: ReactNode }) {
   return (
-    <Row isWrapping gap="md" style={styles.legend}>
+    <Row isWrapping gap="md" rowGap="xs">
       {children}
     </Row>
   );
@@ -48,5 +46,3 @@ export function BandUnitItem() {
   const { t } = useTranslation();
   return <LegendItem subscript="Zeq" text={t('charts.bands.unit')} />;
 }
-
-const styles = StyleSheet.create({ legend: { rowGap: spacing.xs } });

@@ -72,7 +72,7 @@ export function PanBar({ viewport }: { viewport: ChartViewport }) {
 
 const useStyles = createThemedStyles((colors) => ({
   zoomButtons: { flexDirection: 'row', marginRight: -spacing.md },
-  panBar: { marginLeft: -spacing.md },
+  panBar: { marginLeft: -spacing.md, marginVertical: -spacing.sm },
   track: { flex: 1, flexDirection: 'row', borderRadius: radii.full, backgroundColor: colors.fill },
   thumb: { minWidth: 6, height: 6, borderRadius: radii.full, backgroundColor: colors.chartTrace },
 }));

@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 import { radii, shadows, spacing } from '@/theme';
 
 const HANDLE_WIDTH = 14;
+const MIN_HANDLE_DISTANCE = HANDLE_WIDTH + 2;
 
 interface RangeHandlesProps {
   range: ExcludedRange;
@@ -18,13 +19,16 @@ interface RangeHandlesProps {
 export function RangeHandles({ range, window, geometry: { plot, timeScale } }: RangeHandlesProps) {
   const styles = useStyles();
   const edgeNames = (['fromS', 'toS'] as const).filter((name) => isInWindow(window, range[name]));
+  // The handles of a narrow range move outward until they no longer overlap.
+  const rangeWidth = timeScale.getX(range.toS) - timeScale.getX(range.fromS);
+  const shift = Math.max(MIN_HANDLE_DISTANCE - rangeWidth, 0) / 2;
 
   return edgeNames.map((name) => {
     const left = timeScale.getX(range[name]) - HANDLE_WIDTH / 2;
     return (
       <View key={name} style={[styles.edge, { left, top: plot.top, height: plot.height }]}>
         <View style={styles.line} />
-        <View style={styles.handle}>
+        <View style={[styles.handle, { left: name === 'fromS' ? -shift : shift }]}>
           <View style={styles.grip} />
         </View>
       </View>

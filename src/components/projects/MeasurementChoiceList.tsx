@@ -1,8 +1,8 @@
-import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceRow, ListGroup } from '@/components/ui';
+import { joinDetails } from '@/core/format/details';
 import { formatDuration } from '@/core/format/durations';
 import { formatLevel } from '@/core/format/numbers';
 import { formatTime } from '@/core/format/times';
@@ -33,7 +33,7 @@ export function MeasurementChoiceList(props: MeasurementChoiceListProps) {
 
   function renderRow(measurement: Measurement) {
     const { id, name, startedAt, timeZone, durationS, deviceClass, results } = measurement;
-    const details = compact([
+    const details = joinDetails([
       `${formatTime(startedAt, timeZone, 'dayMonth')}, ${formatTime(startedAt, timeZone, 'minute')}`,
       formatDuration(durationS),
       deviceClass === 'indicative' && t('levels.deviceClass.indicative'),
@@ -43,7 +43,7 @@ export function MeasurementChoiceList(props: MeasurementChoiceListProps) {
         key={id}
         role={role}
         title={name}
-        subtitle={details.join(' · ')}
+        subtitle={details}
         value={`${formatLevel(results?.laeq, results?.isLowerBound)} ${t('levels.decibelSymbol')}`}
         isChecked={selectedIds.includes(id)}
         isLocked={isLocked}

@@ -1,13 +1,11 @@
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card, Column, ListGroup, ListRow, Row, Section, Text } from '@/components/ui';
 import type { Metadata } from '@/core/records';
 import { formatQuantity } from '@/core/units';
 import { useSettings } from '@/hooks/useSettings';
 import { QUANTITY_FIELD_NAMES, QUANTITY_FIELDS } from '@/lib/measurements/quantity-fields';
-import { spacing } from '@/theme';
 
 export function ConditionsSection({ metadata, onEdit }: { metadata: Metadata; onEdit(): void }) {
   const { t } = useTranslation();
@@ -40,7 +38,7 @@ export function ConditionsSection({ metadata, onEdit }: { metadata: Metadata; on
       ) : (
         <Card>
           {facts.map(({ name, text }) => (
-            <Row key={name} accessible isWrapping justify="space-between" style={styles.fact}>
+            <Row key={name} accessible isWrapping justify="space-between" rowGap="xxs">
               <Text color="textMuted">{t(`edit.fields.${name}`)}</Text>
               <Text variant="bodyStrong">{text}</Text>
             </Row>
@@ -56,5 +54,3 @@ export function ConditionsSection({ metadata, onEdit }: { metadata: Metadata; on
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ fact: { rowGap: spacing.xxs } });

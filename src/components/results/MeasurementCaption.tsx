@@ -15,7 +15,7 @@ interface MeasurementCaptionProps {
 /** Names the measurement that a screen's figures belong to. */
 export function MeasurementCaption({ measurement, detail, children }: MeasurementCaptionProps) {
   return (
-    <Column gap="xxs">
+    <Column gap="xs">
       {/* A name that does not fit beside the badge takes the whole width above it. */}
       <Row isWrapping justify="space-between" gap="xs">
         <Text role="heading" variant="rowTitle">
@@ -23,9 +23,16 @@ export function MeasurementCaption({ measurement, detail, children }: Measuremen
         </Text>
         <DeviceClassBadge deviceClass={measurement.deviceClass} />
       </Row>
-      <Text variant="caption" color="textMuted">
-        {[formatTimeSpan(measurement, measurement.spanS), detail].filter(Boolean).join(' · ')}
-      </Text>
+      <Row isWrapping gap="md" rowGap="xxs">
+        <Text variant="caption" color="textMuted">
+          {formatTimeSpan(measurement, measurement.spanS)}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        ) : null}
+      </Row>
       {children}
     </Column>
   );

@@ -37,8 +37,9 @@ export function SummaryMetrics({ measurement }: { measurement: Measurement }) {
     return (
       <MetricGrid columnCount={3}>
         {levels}
-        {duration}
         {overloads}
+        {/* Last, since "24:00:00" fills its cell and would run into the next figure. */}
+        {duration}
       </MetricGrid>
     );
   }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Card } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 import { moveSection, type SectionChoice } from '@/lib/templates/template-form';
 import { getMaxFontScale } from '@/theme';
 
@@ -19,11 +20,10 @@ interface SectionListProps {
 /** Rows keep their order in the tree until the drop, since moving a view would end its gesture. */
 export function SectionList({ sections, isEditable, onChange }: SectionListProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale(getMaxFontScale('bodyStrong'));
   const [draggedOrder, setDraggedOrder] = useState<SectionChoice[]>();
   const displayedSections = draggedOrder ?? sections;
-  const textScale = Math.min(Math.max(fontScale, 1), getMaxFontScale('bodyStrong'));
-  const rowHeight = Math.round(SECTION_ROW_HEIGHT * textScale);
+  const rowHeight = Math.round(SECTION_ROW_HEIGHT * Math.max(fontScale, 1));
 
   function commitMove(fromIndex: number, toIndex: number) {
     setDraggedOrder(undefined);

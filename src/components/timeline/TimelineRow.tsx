@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, IconBadge, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { joinDetails } from '@/core/format/details';
 import { formatElapsed } from '@/core/format/durations';
 import type { SiteClock } from '@/core/format/times';
 import type { MediaItem } from '@/core/records';
@@ -104,13 +105,9 @@ function RowLayout({
               {warning}
             </Text>
           ) : null}
-          <Row isWrapping style={styles.details}>
-            {details.map((detail) => (
-              <Text key={detail} variant="caption" color="textMuted">
-                {detail}
-              </Text>
-            ))}
-          </Row>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(details)}
+          </Text>
         </Column>
         <Text variant="caption" color="textMuted" style={styles.offset}>
           {offset}
@@ -141,6 +138,5 @@ const styles = StyleSheet.create({
     paddingVertical: ROW_PADDING,
   },
   title: { minWidth: 0 },
-  details: { rowGap: 0 },
   offset: { flexShrink: 0 },
 });

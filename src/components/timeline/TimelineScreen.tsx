@@ -1,14 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MediaSheet } from '@/components/capture/MediaSheet';
 import { HistorySection, type HistorySectionHandle } from '@/components/results/HistorySection';
-import { Card, Column, Divider, EmptyState, NavBar, Screen } from '@/components/ui';
+import { Card, Column, Divider, ListRow, NavBar, Screen } from '@/components/ui';
 import type { Measurement, MediaItem } from '@/core/records';
-import { useIsWide } from '@/hooks/useIsWide';
 import { spacing } from '@/theme';
 
 import { AddMediaButtons } from './AddMediaButtons';
@@ -25,14 +25,14 @@ interface TimelineScreenProps {
 /** Every item, in a virtualised list under or beside the time history. */
 export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const isMotionReduced = useReducedMotion();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<MediaItem>>(null);
   const historyRef = useRef<HistorySectionHandle>(null);
   const [editedItem, setEditedItem] = useState<MediaItem>();
 
-  const isChartPinned = isWide || height / fontScale >= PINNED_CHART_MIN_WINDOW_HEIGHT;
+  const isSideBySide = width > height;
+  const isChartPinned = isSideBySide || height / fontScale >= PINNED_CHART_MIN_WINDOW_HEIGHT;
   const chart = <HistorySection ref={historyRef} measurement={measurement} />;
 
   function showOffset(offsetS: number) {
@@ -56,7 +56,7 @@ export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
       )}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={isChartPinned ? null : <View style={styles.header}>{chart}</View>}
-      ListEmptyComponent={<EmptyState title={t('capture.timeline.emptyTitle')} />}
+      ListEmptyComponent={<ListRow icon={ImageOff} title={t('capture.timeline.emptyTitle')} />}
       // The default anchors the first visible row, which hides a row inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.gutter}
@@ -71,13 +71,9 @@ export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
       footer={<AddMediaButtons measurement={measurement} />}
     >
       {isChartPinned ? (
-        <Column
-          isFlexible
-          gap={isWide ? 'xl' : 'md'}
-          style={[styles.panes, isWide && styles.sideBySide]}
-        >
-          <Column isFlexible={isWide}>{chart}</Column>
-          <Card isPadded={false} style={styles.listCard}>
+        <Column isFlexible gap="lg" style={[styles.panes, isSideBySide && styles.sideBySide]}>
+          {isSideBySide ? <ScrollView style={styles.flexible}>{chart}</ScrollView> : chart}
+          <Card isPadded={false} style={styles.flexible}>
             {list}
           </Card>
         </Column>
@@ -97,7 +93,7 @@ export function TimelineScreen({ measurement, items }: TimelineScreenProps) {
 
 const styles = StyleSheet.create({
   panes: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  listCard: { flex: 1 },
+  flexible: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   gutter: { paddingHorizontal: spacing.lg },
   header: { paddingBottom: spacing.sm },

@@ -15,14 +15,21 @@ const STACKED_FONT_SCALE = 1.5;
 
 interface FlexProps extends ViewProps {
   gap?: SpacingName;
+  /** Replaces gap between the lines of a wrapping Row. */
+  rowGap?: SpacingName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Takes the free space of the parent. */
   isFlexible?: boolean;
 }
 
-export function Column({ gap, align, justify, isFlexible, style, ...props }: FlexProps) {
-  const layout = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
+export function Column({ gap, rowGap, align, justify, isFlexible, style, ...props }: FlexProps) {
+  const layout = {
+    gap: gap && spacing[gap],
+    rowGap: rowGap && spacing[rowGap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View style={[layout, isFlexible && styles.flexible, style]} {...props} />;
 }
 

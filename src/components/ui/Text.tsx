@@ -29,5 +29,5 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
 });
