@@ -12,7 +12,7 @@ import {
 import { attemptCalibration, calibrate, connectMicrophone } from '../support/calibration';
 import { playSignal, takeReading } from '../support/calibration-screen';
 import { buildProject } from '../support/record-builders';
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -25,15 +25,15 @@ async function connectCalibratedMicrophone(input?: SimulatedInput) {
 async function openSetup(services: TestServices) {
   const { id } = await services.records.projects.save(buildProject());
   await renderApp({ services, initialUrl: `/projects/${id}` });
-  await press('New measurement');
+  await pressControl('New measurement');
 }
 
 async function measureTone(services: TestServices, levelDb = 60) {
   await openSetup(services);
-  await press('Start');
+  await pressControl('Start');
   await playSignal(services, createTone(levelDb), 2.5);
-  await press('Stop');
-  await press('Stop and save');
+  await pressControl('Stop');
+  await pressControl('Stop and save');
 }
 
 describe("Setup's microphone checks", () => {
@@ -63,7 +63,7 @@ describe("Setup's microphone checks", () => {
     await addUnit(services, device, { channelIndex: 0, serialNumber: '7180021' });
     await openSetup(services);
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
-    await press(/7180021/, 'radio');
+    await pressControl(/7180021/, 'radio');
     expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
   });
 
@@ -71,9 +71,9 @@ describe("Setup's microphone checks", () => {
     const { services } = await connectMicrophone(SIMULATED_INPUTS.other);
     await openSetup(services);
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
-    await press('Set offset');
+    await pressControl('Set offset');
     await fillField(/^Offset/, '120');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
   });
 });
@@ -90,7 +90,7 @@ describe('A calibrated measurement', () => {
   it('disables calibrating while it runs', async () => {
     const { services } = await connectCalibratedMicrophone();
     await openSetup(services);
-    await press('Start');
+    await pressControl('Start');
     act(() => router.navigate('/devices'));
     await settleApp();
     expect(screen.getByRole('button', { name: 'Calibrate' })).toBeDisabled();
@@ -103,18 +103,26 @@ describe('A calibrated measurement', () => {
   ])('shows the drift after a check that reads %d dB', async (levelDb, expectedText) => {
     const { services } = await connectCalibratedMicrophone();
     await measureTone(services);
-    await press(/^Check calibration/);
+    await pressControl(/^Check calibration/);
     await takeReading(services, createTone(levelDb));
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('names excess drift beside the verdict of a check that passes', async () => {
+    const { services } = await connectCalibratedMicrophone();
+    await measureTone(services);
+    await pressControl(/^Check calibration/);
+    await takeReading(services, createTone(93.2));
+    expect(screen.getByText('Calibration drifted by +0.8 dB')).toBeOnTheScreen();
   });
 
   it('is not checked with another unit of its model', async () => {
     const { services, device } = await connectCalibratedMicrophone();
     await measureTone(services);
     await act(() => addUnit(services, device, { channelIndex: 0, serialNumber: '7180021' }));
-    await press(/^Check calibration/);
-    await press(/7180021/, 'radio');
+    await pressControl(/^Check calibration/);
+    await pressControl(/7180021/, 'radio');
     expect(screen.getByText(/^This measurement was made with/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   });

@@ -10,12 +10,12 @@ import {
 } from '../../dev/stand-ins';
 import { connectMicrophone, getFirstUnit } from '../support/calibration';
 import { playSignal, takeReading } from '../support/calibration-screen';
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 
 async function openCalibration(input: SimulatedInput = SIMULATED_INPUTS.usbClass2) {
   const { services } = await connectMicrophone(input);
   const app = await renderApp({ services, initialUrl: '/devices' });
-  await press(/^(Calibrate|Set offset)$/);
+  await pressControl(/^(Calibrate|Set offset)$/);
   return app;
 }
 
@@ -31,7 +31,7 @@ describe('Calibration with a calibrator', () => {
     expect(screen.getByText('Passed')).toBeOnTheScreen();
     expect(screen.getByText('+1.4 dB')).toBeOnTheScreen();
 
-    await press('Save');
+    await pressControl('Save');
     expect(getPathname()).toBe('/devices');
     expect(screen.getByLabelText('Calibrated, Today')).toBeOnTheScreen();
     expect(screen.getByLabelText('Offset, dB, +1.4')).toBeOnTheScreen();
@@ -51,7 +51,7 @@ describe('Calibration with a calibrator', () => {
 
   it('shows the live level and the progress during the reading', async () => {
     const { services } = await openCalibration();
-    await press('Start');
+    await pressControl('Start');
     await playSignal(services, createTone(93.5), 3);
     const ring = screen.getByRole('progressbar', { name: 'Reading, 93.5 decibels' });
     expect(ring).toHaveAccessibilityValue({ now: 50 });
@@ -80,7 +80,7 @@ describe('Calibration with a calibrator', () => {
   ])('refuses to start with %s at "%s"', async (label, text, expectedMessage) => {
     const { services } = await openCalibration();
     await fillField(label, text);
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(services.audioInput.getCapture()).toBeUndefined();
   });
@@ -96,18 +96,18 @@ describe('Calibration with a calibrator', () => {
     const { services } = await openCalibration();
     await takeReading(services, createTone(94));
     await fillField('Model', 'B&K 4231');
-    await press('Save');
-    await press('Calibrate');
+    await pressControl('Save');
+    await pressControl('Calibrate');
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('B&K 4231');
   });
 
   it('keeps a reading beyond 3 dB as a check once the device has a calibration', async () => {
     const { services } = await openCalibration();
     await takeReading(services, createTone(92.6));
-    await press('Save');
-    await press('Calibrate');
+    await pressControl('Save');
+    await pressControl('Calibrate');
     await takeReading(services, createTone(88));
-    await press('Save as check');
+    await pressControl('Save as check');
     expect(screen.getByText('Failed · 94.0 dB at 1000 Hz')).toBeOnTheScreen();
     expect(screen.getByLabelText('Offset, dB, +1.4')).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe('Calibration with a calibrator', () => {
     const { services } = await openCalibration();
     await takeReading(services, createTone(94));
     services.writeFaults.failWhen(() => true);
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText(/could not be completed/)).toBeOnTheScreen();
     expect(screen.getByText('Passed')).toBeOnTheScreen();
   });
@@ -124,20 +124,20 @@ describe('Calibration with a calibrator', () => {
   it('asks before leaving an unsaved pass', async () => {
     const { services } = await openCalibration();
     await takeReading(services, createTone(94));
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it.each(['Cancel', 'Back'])('releases the input on %s', async (buttonName) => {
     const { services } = await openCalibration();
-    await press('Start');
-    await press(buttonName);
+    await pressControl('Start');
+    await pressControl(buttonName);
     expect(services.audioInput.getCapture()).toBeUndefined();
   });
 
   it('asks for the microphone when it is unplugged during the reading', async () => {
     const { services } = await openCalibration();
-    await press('Start');
+    await pressControl('Start');
     act(() => services.audioInput.unplug());
     await settleApp();
     expect(screen.getByText('Plug in miniDSP UMIK-1 to continue.')).toBeOnTheScreen();
@@ -147,7 +147,7 @@ describe('Calibration with a calibrator', () => {
   it('links to the system settings when the microphone is denied', async () => {
     const { services } = await openCalibration();
     services.audioInput.permission.status = 'denied';
-    await press('Start');
+    await pressControl('Start');
     expect(screen.getByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
   });
 });
@@ -162,14 +162,14 @@ describe('Manual offset', () => {
   it('accepts a negative offset with a decimal comma', async () => {
     await openCalibration(SIMULATED_INPUTS.builtIn);
     await fillField(/^Offset/, '-2,5');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByLabelText('Offset, dB, −2.5')).toBeOnTheScreen();
   });
 
   it("finds an unknown input's offset with a calibrator, and leaves it indicative", async () => {
     const { services } = await openCalibration(SIMULATED_INPUTS.other);
     await takeReading(services, createTone(94), 'Measure with a calibrator');
-    await press('Save');
+    await pressControl('Save');
     expect(await getFirstUnit(services)).toMatchObject({
       deviceClass: 'indicative',
       calibration: { traceable: false, offsetDb: SIMULATED_INPUTS.other.fullScaleDb },

@@ -4,7 +4,7 @@ import { listMediaItems } from '@/lib/media/media-items';
 
 import { createTestServices, type TestServices } from '../../dev/stand-ins';
 import { playAudio, pressStop, readOnlyMeasurement, renderLive } from '../support/live-measurement';
-import { fillField, press, settleApp } from '../support/render-app';
+import { fillField, pressControl, settleApp } from '../support/render-app';
 
 async function readItems(services: TestServices) {
   const { id } = await readOnlyMeasurement(services);
@@ -12,8 +12,8 @@ async function readItems(services: TestServices) {
 }
 
 async function takePhoto() {
-  await press('Photo');
-  await press('Take photo');
+  await pressControl('Photo');
+  await pressControl('Take photo');
 }
 
 async function unplugMicrophone({ audioInput }: TestServices) {
@@ -26,9 +26,9 @@ it('acceptance check 7: a photo at 10 s and a note at 20 s appear on the timelin
   await playAudio(services, 10);
   await takePhoto();
   await playAudio(services, 10);
-  await press('Note');
+  await pressControl('Note');
   await fillField('Note text', 'Second chiller started');
-  await press('Save');
+  await pressControl('Save');
   await playAudio(services, 1);
   await pressStop();
 
@@ -43,9 +43,9 @@ it('acceptance check 7: a photo at 10 s and a note at 20 s appear on the timelin
 describe('Photo', () => {
   it('is stamped at the shutter, and measuring goes on behind the camera', async () => {
     const { services } = await renderLive();
-    await press('Photo');
+    await pressControl('Photo');
     await playAudio(services, 3);
-    await press('Take photo');
+    await pressControl('Take photo');
     expect(await readItems(services)).toMatchObject([{ type: 'photo', tOffsetS: 3 }]);
   });
 
@@ -86,18 +86,18 @@ describe('Photo', () => {
   it('can retry a camera that did not start', async () => {
     const { services } = await renderLive();
     services.camera.isAvailable = false;
-    await press('Photo');
+    await pressControl('Photo');
     services.camera.isAvailable = true;
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('is added afterwards when the measurement ends behind the camera', async () => {
     const { services } = await renderLive();
     await playAudio(services, 2);
-    await press('Photo');
+    await pressControl('Photo');
     await unplugMicrophone(services);
-    await press('Take photo');
+    await pressControl('Take photo');
     expect(
       screen.getByRole('button', { name: /^Photo, 00:02, Added afterwards/ }),
     ).toBeOnTheScreen();
@@ -108,39 +108,39 @@ describe('Note', () => {
   it('is stamped when it was opened', async () => {
     const { services } = await renderLive();
     await playAudio(services, 2);
-    await press('Note');
+    await pressControl('Note');
     await playAudio(services, 3);
     await fillField('Note text', 'Fan started');
-    await press('Save');
+    await pressControl('Save');
     expect(await readItems(services)).toMatchObject([{ text: 'Fan started', tOffsetS: 2 }]);
   });
 
   it('can still be saved after the measurement ends underneath', async () => {
     const { services } = await renderLive();
     await playAudio(services, 2);
-    await press('Note');
+    await pressControl('Note');
     await fillField('Note text', 'Fan started');
     await playAudio(services, 1);
     await unplugMicrophone(services);
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('button', { name: /^Note, 00:02, Fan started/ })).toBeOnTheScreen();
   });
 
   it('keeps its text when the save fails', async () => {
     const { services } = await renderLive();
-    await press('Note');
+    await pressControl('Note');
     await fillField('Note text', 'Fan started');
     services.writeFaults.failWhen(({ target }) => target.includes('mediaItem'));
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText(/Check your free storage/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Fan started')).toBeOnTheScreen();
   });
 
   it('asks before typed text is discarded', async () => {
     await renderLive();
-    await press('Note');
+    await pressControl('Note');
     await fillField('Note text', 'Fan started');
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 });
@@ -149,26 +149,26 @@ describe('Mark', () => {
   it('is stored at the tap, before it has a name', async () => {
     const { services } = await renderLive();
     await playAudio(services, 2);
-    await press('Mark');
+    await pressControl('Mark');
     expect(await readItems(services)).toMatchObject([{ type: 'marker', tOffsetS: 2 }]);
   });
 
   it('takes a name in one tap and keeps its offset', async () => {
     const { services } = await renderLive();
     await playAudio(services, 2);
-    await press('Mark');
+    await pressControl('Mark');
     await playAudio(services, 3);
-    await press('Aircraft');
+    await pressControl('Aircraft');
     expect(await readItems(services)).toMatchObject([{ text: 'Aircraft', tOffsetS: 2 }]);
   });
 
   it("offers the user's own name for the next mark", async () => {
     const { services } = await renderLive();
-    await press('Mark');
+    await pressControl('Mark');
     await fillField('Other name', 'Forklift');
-    await press('Save');
-    await press('Mark');
-    await press('Forklift');
+    await pressControl('Save');
+    await pressControl('Mark');
+    await pressControl('Forklift');
     expect(await readItems(services)).toMatchObject([{ text: 'Forklift' }, { text: 'Forklift' }]);
   });
 

@@ -4,7 +4,7 @@ import { addUnit } from '@/lib/devices/saved-devices';
 
 import { SIMULATED_INPUTS, type SimulatedInput, type TestServices } from '../../dev/stand-ins';
 import { calibrate, connectMicrophone, getFirstUnit } from '../support/calibration';
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 
 async function changeInput({ audioInput }: TestServices, input: SimulatedInput | undefined) {
   act(() => audioInput.connect(input));
@@ -13,7 +13,7 @@ async function changeInput({ audioInput }: TestServices, input: SimulatedInput |
 
 async function openDetails(services: TestServices) {
   const app = await renderApp({ services, initialUrl: '/devices' });
-  await press(/^Microphone details/);
+  await pressControl(/^Microphone details/);
   return app;
 }
 
@@ -58,13 +58,13 @@ describe('Devices', () => {
 
   it("shows the selected unit without the other unit's calibration", async () => {
     await renderTwoUnits();
-    await press(/7180021/, 'radio');
+    await pressControl(/7180021/, 'radio');
     expect(screen.getByText('Not calibrated')).toBeOnTheScreen();
   });
 
   it('asks for the unit again after a replug', async () => {
     const { services } = await renderTwoUnits();
-    await press(/7180021/, 'radio');
+    await pressControl(/7180021/, 'radio');
     await changeInput(services, SIMULATED_INPUTS.builtIn);
     await changeInput(services, SIMULATED_INPUTS.usbClass2);
     expect(screen.getByRole('radio', { name: /7180021/ })).not.toBeChecked();
@@ -77,8 +77,8 @@ describe('Microphone details', () => {
     await openDetails(services);
     await fillField('Serial number', ' 152207 ');
     await fillField(/^Sensitivity/, '48,7');
-    await press('Channel 2', 'radio');
-    await press('Save');
+    await pressControl('Channel 2', 'radio');
+    await pressControl('Save');
     expect((await getFirstUnit(services)).device).toMatchObject({
       serialNumber: '152207',
       sensitivityMvPa: 48.7,
@@ -90,16 +90,16 @@ describe('Microphone details', () => {
     const { services } = await connectMicrophone();
     await openDetails(services);
     await fillField(/^Sens Factor/, '-545');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Enter −30 to 30 dB')).toBeOnTheScreen();
   });
 
   it('adds a second unit', async () => {
     const { services } = await connectMicrophone();
     await openDetails(services);
-    await press(/^Add another unit/);
+    await pressControl(/^Add another unit/);
     await fillField('Serial number of the new unit', '7180021');
-    await press('Add unit');
+    await pressControl('Add unit');
     expect(await services.records.devices.listIds()).toHaveLength(2);
   });
 
@@ -108,9 +108,9 @@ describe('Microphone details', () => {
     const reading = await calibrate(services, 94);
     services.audioInput.unplug();
     const { getPathname } = await renderApp({ services, initialUrl: '/devices' });
-    await press(/^miniDSP UMIK-1/);
-    await press('Remove microphone');
-    await press('Remove');
+    await pressControl(/^miniDSP UMIK-1/);
+    await pressControl('Remove microphone');
+    await pressControl('Remove');
     expect(getPathname()).toBe('/devices');
     expect(await services.records.devices.find(device.id)).toBeUndefined();
     expect(await services.records.calibrations.listIds()).toEqual([reading.id]);

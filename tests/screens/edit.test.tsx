@@ -5,7 +5,7 @@ import type { Measurement, Tier } from '@/core/records';
 
 import { setTier } from '../../dev/stand-ins';
 import { dragChart } from '../support/history-chart';
-import { fillField, press, renderApp } from '../support/render-app';
+import { fillField, pressControl, renderApp } from '../support/render-app';
 import { storeMeasurement, TWO_HALVES } from '../support/synthetic-measurement';
 
 const RESULTS_URL = '/measurements/measurement-1';
@@ -18,7 +18,7 @@ async function openEdit(
   const { services, measurement } = await storeMeasurement(samples, overrides);
   await setTier(services, tier);
   const app = await renderApp({ services, initialUrl: RESULTS_URL });
-  await press('Edit');
+  await pressControl('Edit');
   return { ...app, readStored: () => services.records.measurements.get(measurement.id) };
 }
 
@@ -32,7 +32,7 @@ describe('Edit exclusions', () => {
       const { getPathname } = await openEdit({ timeWeighting });
 
       await dragChart(0.5, 1);
-      await press('Save');
+      await pressControl('Save');
 
       expect(getPathname()).toBe(RESULTS_URL);
       expect(getLaeq('60.0')).toBeOnTheScreen();
@@ -43,7 +43,7 @@ describe('Edit exclusions', () => {
       await openEdit({ timeWeighting }, { samples });
 
       await dragChart(0, 0.5);
-      await press('Save');
+      await pressControl('Save');
 
       expect(getLaeq('60.0')).toBeOnTheScreen();
     });
@@ -65,13 +65,13 @@ describe('Edit exclusions', () => {
   it('stores a range typed as clock times, with its reason', async () => {
     const { readStored } = await openEdit();
 
-    await press('Add a range by time');
-    await press('Clock time', 'radio');
+    await pressControl('Add a range by time');
+    await pressControl('Clock time', 'radio');
     await fillField('From', '21:55:30');
     await fillField('To', '21:56');
     await fillField('Reason', 'Lorry passing');
-    await press('Done');
-    await press('Save');
+    await pressControl('Done');
+    await pressControl('Save');
 
     const expectedRange = { ...SECOND_HALF, reason: 'Lorry passing' };
     expect((await readStored()).excludedRanges).toEqual([expectedRange]);
@@ -79,9 +79,9 @@ describe('Edit exclusions', () => {
 
   it('shows a message at a time outside the measurement', async () => {
     await openEdit();
-    await press('Add a range by time');
+    await pressControl('Add a range by time');
     await fillField('To', '2:00');
-    await press('Done');
+    await pressControl('Done');
     expect(screen.getByText('Enter 00:00 to 01:00')).toBeOnTheScreen();
   });
 
@@ -89,7 +89,7 @@ describe('Edit exclusions', () => {
     const { readStored } = await openEdit({ excludedRanges: [SECOND_HALF] });
 
     await dragChart(0, 0.6);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getAllByText(/cover the whole measurement/)).not.toHaveLength(0);
     expect((await readStored()).excludedRanges).toEqual([SECOND_HALF]);
@@ -97,8 +97,8 @@ describe('Edit exclusions', () => {
 
   it('restores LAeq when the range is removed', async () => {
     await openEdit({ excludedRanges: [SECOND_HALF] });
-    await press('Remove the range 00:30 – 01:00');
-    await press('Save');
+    await pressControl('Remove the range 00:30 – 01:00');
+    await pressControl('Save');
     expect(getLaeq('67.4')).toBeOnTheScreen();
   });
 
@@ -115,7 +115,7 @@ describe('Edit fields', () => {
 
     await fillField('Name', 'Gate');
     await fillField('Temperature', '-2,5');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Gate')).toBeOnTheScreen();
     expect(screen.getByText('−2.5 °C')).toBeOnTheScreen();
@@ -124,14 +124,14 @@ describe('Edit fields', () => {
   it('shows the margin to a saved limit on Results', async () => {
     await openEdit();
     await fillField('Limit', '70');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('2.6 dB under the 70.0 dB limit')).toBeOnTheScreen();
   });
 
   it('shows a message at a wind speed out of range', async () => {
     await openEdit();
     await fillField('Wind speed', '75');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Enter 0 to 60 m/s')).toBeOnTheScreen();
   });
 
@@ -146,7 +146,7 @@ describe('Edit fields', () => {
     await fillField('Name', 'Gate');
     services.writeFaults.failWhen(() => true);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/could not be completed/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Gate')).toBeOnTheScreen();
@@ -157,13 +157,13 @@ describe('leaving Edit', () => {
   it('asks before discarding a dragged range', async () => {
     await openEdit();
     await dragChart(0.5, 1);
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('does not ask when nothing has changed', async () => {
     const { getPathname } = await openEdit();
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(getPathname()).toBe(RESULTS_URL);
   });
 });

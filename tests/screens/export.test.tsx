@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Tier } from '@/core/records';
 
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 import {
   getReportText,
   saveMeasurement,
@@ -29,8 +29,8 @@ async function openExport(tier: Tier = 'premium', query = '') {
 describe('Export', () => {
   it('acceptance check 10: shares a full report with both summaries, photos and the calibration statement', async () => {
     const { services } = await openExport();
-    await press(/^Full technical report/, 'radio');
-    await press('Share PDF');
+    await pressControl(/^Full technical report/, 'radio');
+    await pressControl('Share PDF');
 
     const [file] = services.shareSheet.sharedFiles;
     const text = getReportText(file.getText());
@@ -45,39 +45,39 @@ describe('Export', () => {
 
   it('prints the HTML that the preview shows', async () => {
     const { services } = await openExport();
-    await press('Preview', 'radio');
+    await pressControl('Preview', 'radio');
     const previewHtml = (await screen.findByTestId('report-preview')).props.html;
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(services.pdfPrinter.printJobs[0].html).toBe(previewHtml);
   });
 
   it('prints an edit that was made after the preview', async () => {
     const { services } = await openExport();
-    await press('Preview', 'radio');
-    await press('Contents', 'radio');
+    await pressControl('Preview', 'radio');
+    await pressControl('Contents', 'radio');
     await saveMediaItem(services, { type: 'note', text: 'Late note' });
     await settleApp();
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(services.pdfPrinter.printJobs[0].html).toContain('Late note');
   });
 
   it('selects only the measurement that it was opened for', async () => {
     const { services } = await openExport('premium', '?measurementId=measurement-2');
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(services.pdfPrinter.printJobs[0].html).not.toContain('Chillers off');
   });
 
   it('disables sharing when no measurement is selected', async () => {
     await openExport();
-    await press('Select none');
+    await pressControl('Select none');
     expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
   });
 
   it('shares both measurements in one CSV file at the chosen step', async () => {
     const { services } = await openExport();
-    await press('Share CSV');
-    await press('125 ms', 'radio');
-    await press('Share file');
+    await pressControl('Share CSV');
+    await pressControl('125 ms', 'radio');
+    await pressControl('Share file');
     const lines = services.shareSheet.sharedFiles[0].getText().trim().split('\r\n');
     expect(lines).toHaveLength(1 + 2 * 60 * 8);
   });
@@ -85,11 +85,11 @@ describe('Export', () => {
   it('can be retried after a failure', async () => {
     const { services } = await openExport();
     services.pdfPrinter.error = new Error('renderer crashed');
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(screen.getByText(/The PDF could not be made/)).toBeOnTheScreen();
 
     services.pdfPrinter.error = undefined;
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(services.shareSheet.sharedFiles).toHaveLength(1);
   });
 
@@ -99,8 +99,8 @@ describe('Export', () => {
     let finishPrinting = () => {};
     services.pdfPrinter.printToFile = (html, layout) =>
       new Promise((resolve) => (finishPrinting = () => resolve(printToFile(html, layout))));
-    await press('Share PDF');
-    await press('Cancel');
+    await pressControl('Share PDF');
+    await pressControl('Cancel');
     finishPrinting();
     await settleApp();
     expect(services.shareSheet.sharedFiles).toEqual([]);
@@ -109,15 +109,15 @@ describe('Export', () => {
 
   it('links a missing operator to the measurement’s Edit screen', async () => {
     const { getPathname } = await openExport('premium', '?measurementId=measurement-2');
-    await press(/^Operator missing/);
+    await pressControl(/^Operator missing/);
     expect(getPathname()).toBe('/measurements/measurement-2/edit');
   });
 
   it('saves one operator to every measurement that has none', async () => {
     const { services } = await openExport();
-    await press(/^Operator missing/);
+    await pressControl(/^Operator missing/);
     await fillField('Operator', 'Night team');
-    await press('Save');
+    await pressControl('Save');
     const { records } = await services.records.measurements.list();
     expect(records.map(({ metadata }) => metadata.operator)).toEqual(['Night team', 'Night team']);
   });
@@ -134,13 +134,13 @@ describe('Export on the free tier', () => {
     [/^Share CSV/, 'button'],
   ])('opens Subscription for %s', async (name, role) => {
     const { getPathname } = await openExport('free');
-    await press(name, role);
+    await pressControl(name, role);
     expect(getPathname()).toBe('/subscription');
   });
 
   it('uses the Short summary when a link names a premium template', async () => {
     const { services } = await openExport('free', '?templateId=full-report');
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(services.pdfPrinter.printJobs[0].html).not.toContain('Method and definitions');
   });
 });

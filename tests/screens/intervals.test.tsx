@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Measurement, Tier } from '@/core/records';
 
 import type { SyntheticSamples } from '../../dev/synthetic-samples';
-import { press, renderApp, settleApp } from '../support/render-app';
+import { pressControl, renderApp, settleApp } from '../support/render-app';
 import { saveMeasurement, setUpProject } from '../support/report-fixtures';
 
 const RESULTS_URL = '/measurements/measurement-1';
@@ -36,7 +36,7 @@ async function findRowLabels(): Promise<string[]> {
 describe('the Intervals row of Results', () => {
   it('opens the table', async () => {
     const { getPathname } = await openScreen(RESULTS_URL);
-    await press(/^Intervals/);
+    await pressControl(/^Intervals/);
     expect(getPathname()).toBe(INTERVALS_URL);
   });
 
@@ -53,7 +53,7 @@ describe('the Intervals row of Results', () => {
 
   it('opens Subscription on the free tier', async () => {
     const { getPathname } = await openScreen(RESULTS_URL, { tier: 'free' });
-    await press(/^Intervals.*Premium$/);
+    await pressControl(/^Intervals.*Premium$/);
     expect(getPathname()).toBe('/subscription');
   });
 });
@@ -61,7 +61,7 @@ describe('the Intervals row of Results', () => {
 describe('Intervals', () => {
   it('aligns rows to the clock and gives their coverage', async () => {
     await openScreen(INTERVALS_URL);
-    await press('15 min', 'radio');
+    await pressControl('15 min', 'radio');
     expect(await findRowLabels()).toEqual([
       expect.stringMatching(/21:45–22:00.*equivalent level, 50\.0 decibels.*Coverage 33 %/),
       expect.stringMatching(/22:00–22:15.*equivalent level, 70\.0 decibels.*Coverage 50 %/),
@@ -70,14 +70,14 @@ describe('Intervals', () => {
 
   it('marks in words the intervals over the limit', async () => {
     await openScreen(INTERVALS_URL, { overrides: { limitDb: 55 } });
-    await press('5 min', 'radio');
+    await pressControl('5 min', 'radio');
     expect(await screen.findAllByText('Over limit')).toHaveLength(2);
   });
 
   it('can show only the intervals over the limit', async () => {
     await openScreen(INTERVALS_URL, { overrides: { limitDb: 55 } });
-    await press('15 min', 'radio');
-    await press(/^1 of 2 over the 55.0 dB limit/, 'switch');
+    await pressControl('15 min', 'radio');
+    await pressControl(/^1 of 2 over the 55.0 dB limit/, 'switch');
     expect(await findRowLabels()).toEqual([expect.stringContaining('22:00–22:15')]);
   });
 
@@ -89,7 +89,7 @@ describe('Intervals', () => {
 
   it('follows a later exclusion', async () => {
     const { services } = await openScreen(INTERVALS_URL);
-    await press('15 min', 'radio');
+    await pressControl('15 min', 'radio');
     await act(() =>
       services.records.measurements.update('measurement-1', (stored) => ({
         ...stored,
@@ -102,8 +102,8 @@ describe('Intervals', () => {
 
   it('shares the chosen length as CSV', async () => {
     const { services } = await openScreen(INTERVALS_URL);
-    await press('15 min', 'radio');
-    await press('Share CSV');
+    await pressControl('15 min', 'radio');
+    await pressControl('Share CSV');
     const [, ...rows] = services.shareSheet.sharedFiles[0].getText().trim().split('\n');
     expect(rows).toEqual([expect.stringContaining(',50.0,'), expect.stringContaining(',70.0,')]);
   });
@@ -148,7 +148,7 @@ describe('Intervals', () => {
 
   it('renders only the rows in view', async () => {
     await openScreen(INTERVALS_URL, { samples: { spanS: 4 * 3600 } });
-    await press('1 min', 'radio');
+    await pressControl('1 min', 'radio');
     expect((await findRowLabels()).length).toBeLessThan(30);
   });
 });

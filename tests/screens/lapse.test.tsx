@@ -5,7 +5,7 @@ import { LAPSE_CHECK_INTERVAL_MS } from '@/lib/entitlement/watch-lapse';
 
 import type { TestServices } from '../../dev/stand-ins';
 import { buildProject } from '../support/record-builders';
-import { advanceTimers, press, renderApp, settleApp } from '../support/render-app';
+import { advanceTimers, pressControl, renderApp, settleApp } from '../support/render-app';
 import {
   buildTemplateOf,
   getReportText,
@@ -53,8 +53,8 @@ describe('after a lapse', () => {
 
   it('opens a measurement of the fourth project', async () => {
     const { getPathname } = await openAfterLapse('/');
-    await press(/^The fourth site/);
-    await press(/^North façade/);
+    await pressControl(/^The fourth site/);
+    await pressControl(/^North façade/);
     expect(getPathname()).toBe('/measurements/measurement-1');
   });
 
@@ -65,7 +65,7 @@ describe('after a lapse', () => {
 
   it('shares a short summary that still applies the exclusion', async () => {
     const { services } = await openAfterLapse('/projects/fourth/export');
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(getReportText(services.pdfPrinter.printJobs[0].html)).toContain('LAeq 60.0');
   });
 
@@ -77,7 +77,7 @@ describe('after a lapse', () => {
 
   it('opens Subscription with the end date for a premium action', async () => {
     await openAfterLapse('/');
-    await press('New project, Premium');
+    await pressControl('New project, Premium');
     expect(screen.getByText('Premium ended on 10 Feb 2027')).toBeOnTheScreen();
   });
 });

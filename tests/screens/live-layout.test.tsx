@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { renderLive } from '../support/live-measurement';
-import { fillField, press } from '../support/render-app';
+import { fillField, pressControl } from '../support/render-app';
 
 function resizeWindow(width: number, height: number): void {
   act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width, height } }));
@@ -16,7 +16,7 @@ it('keeps the class badge at 320 x 568', async () => {
 
 it('keeps a note that is being typed through a rotation', async () => {
   await renderLive();
-  await press('Note');
+  await pressControl('Note');
   await fillField('Note text', 'Gate opens');
   resizeWindow(844, 390);
   expect(screen.getByLabelText('Note text')).toHaveDisplayValue('Gate opens');

@@ -4,7 +4,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 import { createTone } from '../../dev/stand-ins';
 import { playAudio, renderLive } from '../support/live-measurement';
-import { press } from '../support/render-app';
+import { pressControl } from '../support/render-app';
 
 /**
  * Returns the names of the components that started a render during action. A component that
@@ -50,7 +50,7 @@ it('renders only the components with live values for 0.5 s of blocks', async () 
 
 it('renders only the figures of the banner on another screen', async () => {
   const services = await renderRisingLevel();
-  await press('Minimise, keep measuring');
+  await pressControl('Minimise, keep measuring');
   expect(await findRenderedComponents(() => playAudio(services, 0.5))).toEqual(['LiveFigures']);
 });
 

@@ -17,7 +17,7 @@ import {
   renderLive,
   renderSetup,
 } from '../support/live-measurement';
-import { press, renderApp, settleApp } from '../support/render-app';
+import { pressControl, renderApp, settleApp } from '../support/render-app';
 
 async function renderPremiumLive() {
   const services = createTestServices();
@@ -31,8 +31,8 @@ it('acceptance check 2: a built-in measurement is indicative and its report says
   await pressStop();
   expect(screen.getByText('Indicative')).toBeOnTheScreen();
 
-  await press('Export');
-  await press('Share PDF');
+  await pressControl('Export');
+  await pressControl('Share PDF');
   expect(services.shareSheet.sharedFiles[0].getText()).toContain(
     'Not a class-compliant measurement',
   );
@@ -79,17 +79,17 @@ it('shows the overload count when the input clips', async () => {
 it('holds the elapsed time during a pause', async () => {
   const { services } = await renderLive();
   await playAudio(services, 1);
-  await press('Pause');
+  await pressControl('Pause');
   await playAudio(services, 3);
-  await press('Resume');
+  await pressControl('Resume');
   await playAudio(services, 1);
   expect(screen.getByText('00:02')).toBeOnTheScreen();
 });
 
 it('keeps measuring when the stop is not confirmed', async () => {
   const { services } = await renderLive();
-  await press('Stop');
-  await press('Carry on');
+  await pressControl('Stop');
+  await pressControl('Carry on');
   expect((await readOnlyMeasurement(services)).state).toBe('running');
 });
 
@@ -110,16 +110,16 @@ describe('after a failed save', () => {
   it('opens Results after a retry', async () => {
     const { services, getPathname } = await renderFailedSave();
     services.writeFaults.clear();
-    await press('Try again');
+    await pressControl('Try again');
     expect(getPathname()).toMatch(/^\/measurements\//);
   });
 });
 
 it('leaves Live without a record when the start delay is cancelled', async () => {
   const { services, getPathname } = await renderSetup();
-  await press('10 s', 'radio');
+  await pressControl('10 s', 'radio');
   await pressStart(services);
-  await press('Cancel start');
+  await pressControl('Cancel start');
   expect(getPathname()).toBe('/');
   expect(await services.records.measurements.listIds()).toEqual([]);
 });
@@ -127,7 +127,7 @@ it('leaves Live without a record when the start delay is cancelled', async () =>
 it('excludes the last 10 s', async () => {
   const { services } = await renderPremiumLive();
   await playAudio(services, 12);
-  await press('Exclude the last 10 s');
+  await pressControl('Exclude the last 10 s');
   expect((await readOnlyMeasurement(services)).excludedRanges).toMatchObject([
     { fromS: 2, toS: 12 },
   ]);
@@ -136,8 +136,8 @@ it('excludes the last 10 s', async () => {
 it('undoes the exclusion from its toast', async () => {
   const { services } = await renderPremiumLive();
   await playAudio(services, 12);
-  await press('Exclude the last 10 s');
-  await press('Undo');
+  await pressControl('Exclude the last 10 s');
+  await pressControl('Undo');
   expect((await readOnlyMeasurement(services)).excludedRanges).toEqual([]);
 });
 
@@ -145,13 +145,13 @@ it('names a tone on the live spectrum', async () => {
   const { services } = await renderPremiumLive();
   services.audioInput.signal = mixSignals(createNoise(50), createTone(60, 500));
   await playAudio(services, 3);
-  await press('Spectrum', 'radio');
+  await pressControl('Spectrum', 'radio');
   expect(screen.getByText('Prominent tone at 500 Hz')).toBeOnTheScreen();
 });
 
 it('opens Subscription for the spectrum on the free tier', async () => {
   const { getPathname } = await renderLive();
-  await press('Spectrum, Premium', 'radio');
+  await pressControl('Spectrum, Premium', 'radio');
   expect(getPathname()).toBe('/subscription');
 });
 

@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { relaunchTestServices } from '../../dev/stand-ins';
 import { playAudio, renderLive } from '../support/live-measurement';
-import { press, renderApp, settleApp } from '../support/render-app';
+import { pressControl, renderApp, settleApp } from '../support/render-app';
 
 async function renderMinimizedLive() {
   const app = await renderLive();
   await playAudio(app.services, 1);
-  await press('Minimise, keep measuring');
+  await pressControl('Minimise, keep measuring');
   return app;
 }
 
@@ -26,7 +26,7 @@ it('follows the measurement on another screen', async () => {
 
 it('leads back to Live', async () => {
   const { getPathname } = await renderMinimizedLive();
-  await press(/Return to the measurement$/);
+  await pressControl(/Return to the measurement$/);
   expect(getPathname()).toBe('/live');
 });
 
@@ -37,7 +37,7 @@ it('stays on the open screen at an interruption', async () => {
 
 it('leads from an interruption to its cause', async () => {
   await renderInterruptionBanner();
-  await press('Interrupted: Measurement 1');
+  await pressControl('Interrupted: Measurement 1');
   expect(screen.getByText(/^A call or another app/)).toBeOnTheScreen();
 });
 
@@ -46,6 +46,6 @@ it('announces the measurement that a killed app left running', async () => {
   await playAudio(services, 2);
   unmount();
   await renderApp({ services: relaunchTestServices(services) });
-  await press('Interrupted: Measurement 1');
+  await pressControl('Interrupted: Measurement 1');
   expect(screen.getByText(/^The app was closed/)).toBeOnTheScreen();
 });

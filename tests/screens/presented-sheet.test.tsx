@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { Button, Screen, Sheet, Text } from '@/components/ui';
 
-import { press, renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
 
 // The library's mock has no portal. The real sheet gets no layout here, so it never animates.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
@@ -25,7 +25,7 @@ beforeEach(async () => {
   // The library warns that the test renderer has no native scroll view.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   await renderApp({ initialUrl: '/subject', extraRoutes: { subject: SheetRoute } });
-  await press('Open');
+  await pressControl('Open');
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -52,7 +52,7 @@ it('leaves the layout of the screen behind it unchanged by the keyboard', () => 
 });
 
 it('leaves nothing behind when it closes before its first layout', async () => {
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.queryByText('Content', { includeHiddenElements: true })).toBeNull();
   expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();

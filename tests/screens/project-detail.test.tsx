@@ -5,7 +5,7 @@ import type { Measurement } from '@/core/records';
 
 import { createTestServices } from '../../dev/stand-ins';
 import { buildMeasurement, buildProject, buildResults } from '../support/record-builders';
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 
 async function renderProject(...measurements: Measurement[]) {
   const services = createTestServices();
@@ -55,10 +55,10 @@ describe('Project detail', () => {
   it('shows the new name after an edit', async () => {
     await renderProject();
 
-    await press('More actions');
-    await press('Edit project');
+    await pressControl('More actions');
+    await pressControl('Edit project');
     await fillField('Name', 'Depot West');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', { name: 'Depot West' })).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('Project detail', () => {
     const { getPathname } = await renderApp({ initialUrl: '/projects/deleted' });
     expect(screen.getByText('Project not found')).toBeOnTheScreen();
 
-    await press('Go to Projects');
+    await pressControl('Go to Projects');
 
     expect(getPathname()).toBe('/');
   });
@@ -78,8 +78,8 @@ describe('deleting', () => {
     await renderProject(buildMeasurement());
 
     await openMeasurementActions(/^North façade/);
-    await press('Delete measurement');
-    await press('Delete');
+    await pressControl('Delete measurement');
+    await pressControl('Delete');
 
     expect(screen.getByText('No measurements yet')).toBeOnTheScreen();
   });
@@ -88,8 +88,8 @@ describe('deleting', () => {
     const { services } = await renderProject(buildMeasurement());
 
     await openMeasurementActions(/^North façade/);
-    await press('Delete measurement');
-    await press('Cancel');
+    await pressControl('Delete measurement');
+    await pressControl('Cancel');
 
     expect(await services.records.measurements.listIds()).toHaveLength(1);
   });
@@ -97,9 +97,9 @@ describe('deleting', () => {
   it('deletes a project with its measurements and returns to Projects', async () => {
     const { services } = await renderProject(buildMeasurement());
 
-    await press('More actions');
-    await press('Delete project');
-    await press('Delete');
+    await pressControl('More actions');
+    await pressControl('Delete project');
+    await pressControl('Delete');
 
     expect(screen.getByText('No projects yet')).toBeOnTheScreen();
     expect(await services.records.measurements.listIds()).toEqual([]);
@@ -109,9 +109,9 @@ describe('deleting', () => {
     const { services } = await renderProject();
     services.writeFaults.failWhen(() => true);
 
-    await press('More actions');
-    await press('Delete project');
-    await press('Delete');
+    await pressControl('More actions');
+    await pressControl('Delete project');
+    await pressControl('Delete');
 
     expect(screen.getByText(/could not be completed/)).toBeOnTheScreen();
     expect(screen.getByText('Depot East')).toBeOnTheScreen();
@@ -121,8 +121,8 @@ describe('deleting', () => {
 describe('while a measurement is running', () => {
   beforeEach(async () => {
     await renderProject();
-    await press('New measurement');
-    await press('Start');
+    await pressControl('New measurement');
+    await pressControl('Start');
     act(() => router.dismissTo('/projects/project-1'));
     await settleApp();
   });
@@ -139,7 +139,7 @@ describe('while a measurement is running', () => {
   });
 
   it('disables deleting its project, with the reason', async () => {
-    await press('More actions');
+    await pressControl('More actions');
 
     expect(screen.getByLabelText('Delete project, Stop the measurement first')).toBeDisabled();
   });

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices, setTier } from '../../dev/stand-ins';
 import { buildMeasurement, buildProject } from '../support/record-builders';
-import { advanceTimers, fillField, press, renderApp, settleApp } from '../support/render-app';
+import {
+  advanceTimers,
+  fillField,
+  pressControl,
+  renderApp,
+  settleApp,
+} from '../support/render-app';
 
 async function createServicesWithProjects(...names: string[]) {
   const services = createTestServices();
@@ -17,9 +23,9 @@ describe('Projects', () => {
     await renderApp();
     expect(screen.getByText('No projects yet')).toBeOnTheScreen();
 
-    await press('New project');
+    await pressControl('New project');
     await fillField('Name', 'Depot East');
-    await press('Create project');
+    await pressControl('Create project');
 
     expect(screen.getByRole('button', { name: /^Depot East, 0 measurements/ })).toBeOnTheScreen();
   });
@@ -49,7 +55,7 @@ describe('Projects', () => {
     await renderApp({ services: await createServicesWithProjects('Depot East') });
     await fillField('Search name or client', 'harbour');
 
-    await press('Show all projects');
+    await pressControl('Show all projects');
 
     expect(screen.getByText('Depot East')).toBeOnTheScreen();
   });
@@ -71,7 +77,7 @@ describe('Projects', () => {
     await renderApp({ services });
 
     getAllKeys.mockRestore();
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Depot East')).toBeOnTheScreen();
   });
@@ -81,7 +87,7 @@ describe('Projects', () => {
       services: await createServicesWithProjects('A', 'B', 'C'),
     });
 
-    await press('New project, Premium');
+    await pressControl('New project, Premium');
 
     expect(getPathname()).toBe('/subscription');
   });
@@ -91,7 +97,7 @@ describe('Projects', () => {
     await setTier(services, 'premium');
     const { getPathname } = await renderApp({ services });
 
-    await press('New project');
+    await pressControl('New project');
 
     expect(getPathname()).toBe('/projects/new');
   });
@@ -105,7 +111,7 @@ describe('project form', () => {
     const { services } = await renderApp({ initialUrl: '/projects/new' });
 
     await fillField('Name', name);
-    await press('Create project');
+    await pressControl('Create project');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(await services.records.projects.listIds()).toEqual([]);
@@ -129,7 +135,7 @@ describe('project form', () => {
     await advanceTimers(2000);
     services.writeFaults.failWhen(() => true);
 
-    await press('Create project');
+    await pressControl('Create project');
 
     expect(screen.getByText(/could not be completed/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Depot East');
@@ -139,8 +145,8 @@ describe('project form', () => {
     await renderApp({ initialUrl: '/projects/new' });
     await fillField('Name', 'Depot East');
 
-    await press('Cancel');
-    await press('Keep editing');
+    await pressControl('Cancel');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Depot East');
   });
@@ -149,8 +155,8 @@ describe('project form', () => {
     const { getPathname } = await renderApp({ initialUrl: '/projects/new' });
     await fillField('Name', 'Depot East');
 
-    await press('Cancel');
-    await press('Discard');
+    await pressControl('Cancel');
+    await pressControl('Discard');
 
     expect(getPathname()).toBe('/');
   });

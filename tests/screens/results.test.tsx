@@ -8,7 +8,7 @@ import { getSampleFilePath } from '@/lib/samples';
 import type { SyntheticSamples } from '../../dev/synthetic-samples';
 import { dragChart, pinchChart, tapChart } from '../support/history-chart';
 import { playAudio, readOnlyMeasurement, renderLive } from '../support/live-measurement';
-import { press, renderApp, settleApp } from '../support/render-app';
+import { pressControl, renderApp, settleApp } from '../support/render-app';
 import { isWithin, storeMeasurement, TWO_HALVES } from '../support/synthetic-measurement';
 
 const RESULTS_URL = '/measurements/measurement-1';
@@ -58,7 +58,7 @@ describe('Results summary', () => {
 
   it('shows the sound exposure level under More values', async () => {
     await openResults({ tierAtStart: 'premium' });
-    await press(/^More values/);
+    await pressControl(/^More values/);
     expect(screen.getByLabelText(/sound exposure level, 85.2 decibels/)).toBeOnTheScreen();
   });
 });
@@ -106,8 +106,8 @@ describe('Results time history', () => {
 
   it('zooms and pans with buttons', async () => {
     await openResults();
-    await press('Zoom in');
-    await press('Show later');
+    await pressControl('Zoom in');
+    await pressControl('Show later');
     expect(screen.getByLabelText(/^Time history from 21:55:30 to 21:55:50/)).toBeOnTheScreen();
   });
 
@@ -127,13 +127,13 @@ describe('Results bands', () => {
 
   it('opens Subscription from the locked bands of a free measurement', async () => {
     const { getPathname } = await openResults({ tierAtStart: 'free' });
-    await press(/^See the spectrum/);
+    await pressControl(/^See the spectrum/);
     expect(getPathname()).toBe('/subscription');
   });
 
   it('keeps the bands of a premium measurement readable on the free tier', async () => {
     await openResults({ tierAtStart: 'premium' }, { bandOffsetsDb });
-    await press('Table', 'radio');
+    await pressControl('Table', 'radio');
     expect(screen.getByLabelText('1000 hertz, 47.4 decibels')).toBeOnTheScreen();
   });
 
@@ -146,15 +146,15 @@ describe('Results bands', () => {
 describe('Results actions', () => {
   it('opens Setup with the next name from Next measurement', async () => {
     await openResults();
-    await press('Next measurement');
+    await pressControl('Next measurement');
     expect(await screen.findByDisplayValue('North façade 2')).toBeOnTheScreen();
   });
 
   it('returns to the project after a confirmed deletion', async () => {
     await openResults();
-    await press('More actions');
-    await press('Delete measurement');
-    await press('Delete');
+    await pressControl('More actions');
+    await pressControl('Delete measurement');
+    await pressControl('Delete');
     expect(await screen.findByText('No measurements yet')).toBeOnTheScreen();
   });
 
@@ -182,7 +182,7 @@ describe('Results of a running measurement', () => {
 
   it('leads back to Live', async () => {
     const { getPathname } = await openRunningResults();
-    await press('Back to measurement');
+    await pressControl('Back to measurement');
     expect(getPathname()).toBe('/live');
   });
 

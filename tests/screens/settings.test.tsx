@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { DEFAULT_SETTINGS, type Tier } from '@/core/records';
 
 import { startRecording } from '../support/recording';
-import { advanceTimers, fillField, press, renderApp } from '../support/render-app';
+import { advanceTimers, fillField, pressControl, renderApp } from '../support/render-app';
 import { saveMeasurement, setUpProject } from '../support/report-fixtures';
 import { relaunchTestServices } from '../../dev/stand-ins';
 
@@ -22,30 +22,30 @@ describe('Settings', () => {
     [/^Continue with the screen locked/, 'switch', { isBackgroundAudioEnabled: false }],
   ])('stores the choice %s', async (name, role, change) => {
     const { services } = await openSettings();
-    await press(name, role);
+    await pressControl(name, role);
     expect(await services.records.settings.get()).toEqual({ ...DEFAULT_SETTINGS, ...change });
   });
 
   it('selects a premium weighting after the purchase that it asked for', async () => {
     await openSettings('free');
-    await press('Z, Premium', 'radio');
-    await press(/^Subscribe for/);
+    await pressControl('Z, Premium', 'radio');
+    await pressControl(/^Subscribe for/);
     expect(screen.getByRole('radio', { name: 'Z' })).toBeChecked();
   });
 
   it('accepts a calibrator level with a decimal comma', async () => {
     await openSettings();
-    await press(/^Reference calibrator/);
+    await pressControl(/^Reference calibrator/);
     await fillField(/^Calibrator level/, '113,85');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('113.85 dB')).toBeOnTheScreen();
   });
 
   it('refuses a calibrator level out of range', async () => {
     await openSettings();
-    await press(/^Reference calibrator/);
+    await pressControl(/^Reference calibrator/);
     await fillField(/^Calibrator level/, '940');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Enter 70 to 140 dB')).toBeOnTheScreen();
   });
 
@@ -58,7 +58,7 @@ describe('Settings', () => {
 
   it('opens Restore', async () => {
     const { getPathname } = await openSettings();
-    await press('Restore from a backup');
+    await pressControl('Restore from a backup');
     expect(getPathname()).toBe('/restore');
   });
 });
@@ -71,7 +71,7 @@ describe('Delete all data', () => {
   }
 
   async function deleteAllData(answer = 'Delete all') {
-    for (const name of ['Settings', 'Delete all data', answer]) await press(name);
+    for (const name of ['Settings', 'Delete all data', answer]) await pressControl(name);
   }
 
   it('deletes nothing when it is cancelled', async () => {
@@ -97,9 +97,9 @@ describe('Delete all data', () => {
     await openProjects();
     await fillField(/^Search/, 'Depot');
     await deleteAllData();
-    await press('New project');
+    await pressControl('New project');
     await fillField('Name', 'Quarry');
-    await press('Create project');
+    await pressControl('Create project');
     expect(screen.getByRole('button', { name: /^Quarry/ })).toBeOnTheScreen();
   });
 
@@ -114,7 +114,7 @@ describe('Delete all data', () => {
 
   it('is disabled during a measurement', async () => {
     await openProjects();
-    for (const name of [/^Depot East/, 'New measurement', 'Start']) await press(name);
+    for (const name of [/^Depot East/, 'New measurement', 'Start']) await pressControl(name);
     act(() => router.navigate('/settings'));
     expect(await screen.findByRole('button', { name: /^Delete all data/ })).toBeDisabled();
   });

@@ -10,11 +10,11 @@ import {
   renderLive,
   renderSetup,
 } from '../support/live-measurement';
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 
 it('acceptance check 8: tapping C weighting on the free tier opens Subscription', async () => {
   const { getPathname } = await renderSetup();
-  await press('C, Premium', 'radio');
+  await pressControl('C, Premium', 'radio');
   expect(getPathname()).toBe('/subscription');
 });
 
@@ -23,9 +23,9 @@ it('starts a measurement with the entered settings', async () => {
   await setTier(services, 'premium');
   await renderSetup(services);
   await fillField('Name', ' Gatehouse ');
-  await press('C', 'radio');
-  await press('Slow', 'radio');
-  await press('Custom', 'radio');
+  await pressControl('C', 'radio');
+  await pressControl('Slow', 'radio');
+  await pressControl('Custom', 'radio');
   await fillField(/^Length/, '7,5');
   await fillField(/^LAeq limit/, '55,5');
   await pressStart(services);
@@ -41,24 +41,24 @@ it('starts a measurement with the entered settings', async () => {
 
 it('shows a message at the field for a duration over 24 h', async () => {
   await renderSetup();
-  await press('Custom', 'radio');
+  await pressControl('Custom', 'radio');
   await fillField(/^Length/, '1441');
-  await press('Start');
+  await pressControl('Start');
   expect(screen.getByText('Enter a duration from 1 s to 24 h')).toBeOnTheScreen();
 });
 
 it('opens Subscription for a custom duration over 5 min on the free tier', async () => {
   const { getPathname } = await renderSetup();
-  await press('Custom', 'radio');
+  await pressControl('Custom', 'radio');
   await fillField(/^Length/, '6');
-  await press('Start');
+  await pressControl('Start');
   expect(getPathname()).toBe('/subscription');
 });
 
 it('creates one measurement for a double tap on Start', async () => {
   const { services } = await renderSetup();
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-  await press('Start');
+  await pressControl('Start');
   expect(await services.records.measurements.listIds()).toHaveLength(1);
 });
 
@@ -67,7 +67,7 @@ it('blocks Start once the microphone is refused', async () => {
   services.audioInput.permission.status = 'undetermined';
   services.audioInput.permission.dialogResult = 'denied';
   await renderSetup(services);
-  await press('Start');
+  await pressControl('Start');
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
 
@@ -75,7 +75,7 @@ it('links to the system settings when the microphone is denied', async () => {
   const services = createTestServices();
   services.audioInput.permission.status = 'denied';
   await renderSetup(services);
-  await press('Open system settings');
+  await pressControl('Open system settings');
   expect(services.systemSettings.openCount).toBe(1);
 });
 
@@ -110,7 +110,7 @@ it('warns when less than 200 MB is free', async () => {
 it('names the cause when the microphone does not start', async () => {
   const { services } = await renderSetup();
   services.audioInput.startFailure = 'sampleRateTooLow';
-  await press('Start');
+  await pressControl('Start');
   expect(screen.getByText(/below 44.1 kHz/)).toBeOnTheScreen();
 });
 
@@ -126,8 +126,8 @@ it('starts the next measurement of a series in two taps', async () => {
   const { services, getPathname } = await renderLive();
   await playAudio(services, 1);
   await pressStop();
-  await press('Next measurement');
-  await press('Start');
+  await pressControl('Next measurement');
+  await pressControl('Start');
   expect(getPathname()).toBe('/live');
   expect(screen.getByRole('heading', { name: 'Measurement 2' })).toBeOnTheScreen();
 });

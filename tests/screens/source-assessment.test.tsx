@@ -5,7 +5,7 @@ import { saveMeasurementEdits } from '@/lib/measurements/save-edits';
 import { deleteMeasurement } from '@/lib/storage/deletion';
 
 import type { TestServices } from '../../dev/stand-ins';
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 import { saveMeasurement, setUpProject } from '../support/report-fixtures';
 
 const RESULTS_URL = '/measurements/measurement-1';
@@ -52,13 +52,13 @@ describe('the Source assessment row of Results', () => {
 
   it('opens Subscription on the free tier', async () => {
     const { getPathname } = await openScreen(RESULTS_URL, { tier: 'free' });
-    await press(/^Source assessment.*Premium$/);
+    await pressControl(/^Source assessment.*Premium$/);
     expect(getPathname()).toBe('/subscription');
   });
 
   it('opens a stored assessment after a lapse', async () => {
     const { getPathname } = await openScreen(RESULTS_URL, { tier: 'free', total: ASSESSED });
-    await press(/^Source assessment/);
+    await pressControl(/^Source assessment/);
     expect(getPathname()).toBe(ASSESSMENT_URL);
   });
 });
@@ -66,7 +66,7 @@ describe('the Source assessment row of Results', () => {
 describe('Source assessment', () => {
   it('gives 57.3 dB once 50 dB is chosen as the residual of 58 dB', async () => {
     await openScreen(ASSESSMENT_URL);
-    await press(/^Chillers off/, 'radio');
+    await pressControl(/^Chillers off/, 'radio');
     expect(screen.getByLabelText(/^Specific sound, 57\.3 decibels\. 10 lg/)).toBeOnTheScreen();
   });
 
@@ -77,17 +77,17 @@ describe('Source assessment', () => {
 
   it('adds a correction typed with a decimal comma', async () => {
     await openScreen(ASSESSMENT_URL, { total: ASSESSED });
-    await press(/^Character correction/);
+    await pressControl(/^Character correction/);
     await fillField('Correction', ' 4,5 ');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByLabelText('Rating level, 61.8 decibels')).toBeOnTheScreen();
   });
 
   it('rejects a correction out of range', async () => {
     const { services } = await openScreen(ASSESSMENT_URL, { total: ASSESSED });
-    await press(/^Character correction/);
+    await pressControl(/^Character correction/);
     await fillField('Correction', '25');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Enter 0 to 20 dB')).toBeOnTheScreen();
     expect(await readAssessment(services)).toEqual(ASSESSED.sourceAssessment);
   });
@@ -127,16 +127,16 @@ describe('Source assessment', () => {
 
   it('opens Subscription for a change after a lapse', async () => {
     const { getPathname } = await openScreen(ASSESSMENT_URL, { tier: 'free', total: ASSESSED });
-    await press(/^Character correction.*Premium$/);
+    await pressControl(/^Character correction.*Premium$/);
     expect(getPathname()).toBe('/subscription');
   });
 
   it('is removed after a confirmation, and returns to Results', async () => {
     const { services, getPathname } = await openScreen(RESULTS_URL, { total: ASSESSED });
-    await press(/^Source assessment/);
-    await press('More actions');
-    await press('Remove assessment');
-    await press('Remove');
+    await pressControl(/^Source assessment/);
+    await pressControl('More actions');
+    await pressControl('Remove assessment');
+    await pressControl('Remove');
     expect(await readAssessment(services)).toBeUndefined();
     expect(getPathname()).toBe(RESULTS_URL);
   });

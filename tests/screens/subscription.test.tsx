@@ -5,7 +5,7 @@ import { unconnectedBilling } from '@/platform/billing';
 import { SLOW_RESPONSE_MS } from '../../dev/billing.fake';
 import { createTestServices, setTier } from '../../dev/stand-ins';
 import { buildProject } from '../support/record-builders';
-import { advanceTimers, press, renderApp, settleApp } from '../support/render-app';
+import { advanceTimers, pressControl, renderApp, settleApp } from '../support/render-app';
 
 const SUBSCRIBE = /^Subscribe for/;
 
@@ -20,7 +20,7 @@ async function requestFourthProject() {
   const services = createTestServices();
   for (const id of ['a', 'b', 'c']) await services.records.projects.save(buildProject({ id }));
   const app = await renderApp({ services });
-  await press('New project, Premium');
+  await pressControl('New project, Premium');
   return app;
 }
 
@@ -32,38 +32,38 @@ describe('the action that opened Subscription', () => {
 
   it('runs after a purchase', async () => {
     const { getPathname } = await requestFourthProject();
-    await press(SUBSCRIBE);
+    await pressControl(SUBSCRIBE);
     expect(getPathname()).toBe('/projects/new');
   });
 
   it('takes the position of Subscription in the history', async () => {
     const { getPathname } = await requestFourthProject();
-    await press(SUBSCRIBE);
-    await press('Cancel');
+    await pressControl(SUBSCRIBE);
+    await pressControl('Cancel');
     expect(getPathname()).toBe('/');
   });
 
   it('runs after a restore', async () => {
     const { services, getPathname } = await requestFourthProject();
     services.billing.entitlement = { premium: true };
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
     expect(getPathname()).toBe('/projects/new');
   });
 
   it('does not run after a purchase on a later visit', async () => {
     const { getPathname } = await requestFourthProject();
-    await press('Close');
-    await press('Settings');
-    await press(/^Subscription/);
-    await press(SUBSCRIBE);
+    await pressControl('Close');
+    await pressControl('Settings');
+    await pressControl(/^Subscription/);
+    await pressControl(SUBSCRIBE);
     expect(getPathname()).toBe('/subscription');
   });
 
   it('does not run when the user leaves before a slow purchase ends', async () => {
     const { services, getPathname } = await requestFourthProject();
     services.billing.mode = 'slow';
-    await press(SUBSCRIBE);
-    await press('Close');
+    await pressControl(SUBSCRIBE);
+    await pressControl('Close');
     await advanceTimers(SLOW_RESPONSE_MS);
     await settleApp();
     expect(getPathname()).toBe('/');
@@ -74,8 +74,8 @@ describe('the action that opened Subscription', () => {
 describe('Subscription', () => {
   it('buys the selected plan', async () => {
     await openSubscription();
-    await press(/^Yearly/, 'radio');
-    await press('Subscribe for £119.99 a year');
+    await pressControl(/^Yearly/, 'radio');
+    await pressControl('Subscribe for £119.99 a year');
     expect(screen.getByText('Active until 10 Jan 2028')).toBeOnTheScreen();
   });
 
@@ -91,7 +91,7 @@ describe('Subscription', () => {
   it('shows a spinner and disables the buttons during a slow purchase', async () => {
     const { services } = await openSubscription();
     services.billing.mode = 'slow';
-    await press(SUBSCRIBE);
+    await pressControl(SUBSCRIBE);
     expect(getButton(SUBSCRIBE)).toBeBusy();
     expect(getButton(SUBSCRIBE)).toBeDisabled();
     expect(getButton('Restore purchases')).toBeDisabled();
@@ -106,14 +106,14 @@ describe('Subscription', () => {
     const entitlement = await services.records.entitlement.get();
     services.clock.advanceMs(1000);
     services.billing.mode = mode;
-    await press(SUBSCRIBE);
+    await pressControl(SUBSCRIBE);
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(await services.records.entitlement.get()).toEqual(entitlement);
   });
 
   it('reports a restore that finds no subscription', async () => {
     await openSubscription();
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
     expect(screen.getByText(/No active subscription/)).toBeOnTheScreen();
   });
 
@@ -122,7 +122,7 @@ describe('Subscription', () => {
     services.billing.mode = 'unreachable';
     await openSubscription(services);
     services.billing.mode = 'normal';
-    await press('Try again');
+    await pressControl('Try again');
     expect(getButton(SUBSCRIBE)).toBeEnabled();
   });
 

@@ -5,7 +5,7 @@ import type { Tier } from '@/core/records';
 import { getEnabledSectionKeys } from '@/lib/templates/built-in-templates';
 
 import { createImageBytes, setTier, type TestServices } from '../../dev/stand-ins';
-import { fillField, press, renderApp, settleApp } from '../support/render-app';
+import { fillField, pressControl, renderApp, settleApp } from '../support/render-app';
 import {
   buildTemplateOf,
   saveMeasurement,
@@ -26,8 +26,8 @@ async function openTemplates(initialUrl = '/templates', tier: Tier = 'premium') 
 const readTemplate = ({ records }: TestServices) => records.templates.get('template-1');
 
 async function duplicateFullReport() {
-  await press('Actions for Full technical report');
-  await press(/^Duplicate/);
+  await pressControl('Actions for Full technical report');
+  await pressControl(/^Duplicate/);
 }
 
 async function runHandleAction(name: RegExp, actionName: string) {
@@ -37,8 +37,8 @@ async function runHandleAction(name: RegExp, actionName: string) {
 }
 
 async function sharePdf(services: TestServices, templateName: RegExp) {
-  await press(templateName, 'radio');
-  await press('Share PDF');
+  await pressControl(templateName, 'radio');
+  await pressControl('Share PDF');
   return services.shareSheet.sharedFiles.at(-1)?.getText();
 }
 
@@ -46,8 +46,8 @@ describe('Templates', () => {
   it('acceptance check 11: a duplicate with photos disabled gives a PDF without photos', async () => {
     const { services } = await openTemplates();
     await duplicateFullReport();
-    await press('Photos', 'switch');
-    await press('Save');
+    await pressControl('Photos', 'switch');
+    await pressControl('Save');
     act(() => router.navigate('/projects/project-1/export'));
 
     const original = await sharePdf(services, /^Full technical report,/);
@@ -62,24 +62,24 @@ describe('Templates', () => {
   it('duplicates on the free tier only after a purchase', async () => {
     await openTemplates('/templates', 'free');
     await duplicateFullReport();
-    await press(/^Subscribe for/);
+    await pressControl(/^Subscribe for/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Full technical report copy');
   });
 
   it('renames a template', async () => {
     await openTemplates();
-    await press('Actions for Council');
-    await press('Rename');
+    await pressControl('Actions for Council');
+    await pressControl('Rename');
     await fillField('Name', ' Planning ');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('button', { name: /^Planning,/ })).toBeOnTheScreen();
   });
 
   it('deletes a template after a confirmation', async () => {
     await openTemplates();
-    await press('Actions for Council');
-    await press('Delete');
-    await press('Delete');
+    await pressControl('Actions for Council');
+    await pressControl('Delete');
+    await pressControl('Delete');
     expect(screen.queryByText('Council')).toBeNull();
   });
 
@@ -99,7 +99,7 @@ describe('the template editor', () => {
   it('moves a section by an accessibility action', async () => {
     const { services } = await openTemplates(EDITOR_URL);
     await runHandleAction(/^Move Photos/, 'moveUp');
-    await press('Save');
+    await pressControl('Save');
     const keys = getEnabledSectionKeys(await readTemplate(services));
     expect(keys).toEqual(['summary', 'photos', 'chart']);
   });
@@ -107,14 +107,14 @@ describe('the template editor', () => {
   it("moves a section by its handle's menu", async () => {
     await openTemplates(EDITOR_URL);
     await runHandleAction(/^Move Photos/, 'activate');
-    await press('Move to the top');
+    await pressControl('Move to the top');
     expect(screen.getByLabelText('Move Photos, position 1 of 10')).toBeOnTheScreen();
   });
 
   it('refuses a template without sections', async () => {
     const { getPathname } = await openTemplates(EDITOR_URL);
-    for (const name of ['Summary table', 'Chart', 'Photos']) await press(name, 'switch');
-    await press('Save');
+    for (const name of ['Summary table', 'Chart', 'Photos']) await pressControl(name, 'switch');
+    await pressControl('Save');
     expect(screen.getByText('Switch on at least one section.')).toBeOnTheScreen();
     expect(getPathname()).toBe(EDITOR_URL);
   });
@@ -123,8 +123,8 @@ describe('the template editor', () => {
     const { services } = await openTemplates(EDITOR_URL);
     services.documentPicker.document = { name: 'logo.jpg', bytes: createImageBytes() };
     await fillField('Header text', 'Eastside Acoustics');
-    await press('Add a logo');
-    await press('Preview');
+    await pressControl('Add a logo');
+    await pressControl('Preview');
     const { html } = (await screen.findByTestId('report-preview')).props;
     expect(html).toMatch(/<img src="data:image\/png.*Eastside Acoustics/s);
   });
@@ -132,16 +132,16 @@ describe('the template editor', () => {
   it('reports a logo that is not an image', async () => {
     const { services } = await openTemplates(EDITOR_URL);
     services.documentPicker.document = { name: 'logo.png', bytes: new Uint8Array(8) };
-    await press('Add a logo');
+    await pressControl('Add a logo');
     expect(screen.getByText(/not an image/)).toBeOnTheScreen();
   });
 
   it('saves the removal of a logo', async () => {
     const { services } = await openTemplates();
     services.documentPicker.document = { name: 'logo.jpg', bytes: createImageBytes() };
-    for (const name of [/^Council/, 'Add a logo', 'Save']) await press(name);
+    for (const name of [/^Council/, 'Add a logo', 'Save']) await pressControl(name);
     for (const name of [/^Council/, 'Change the logo', 'Remove the logo', 'Save']) {
-      await press(name);
+      await pressControl(name);
     }
     expect((await readTemplate(services)).logoFileName).toBeUndefined();
     expect(services.dataFiles.getSizeBytes('templates')).toBe(0);
@@ -150,7 +150,7 @@ describe('the template editor', () => {
   it('leaves no logo file after the changes are discarded', async () => {
     const { services } = await openTemplates();
     services.documentPicker.document = { name: 'logo.jpg', bytes: createImageBytes() };
-    for (const name of [/^Council/, 'Add a logo', 'Back', 'Discard']) await press(name);
+    for (const name of [/^Council/, 'Add a logo', 'Back', 'Discard']) await pressControl(name);
     expect(services.dataFiles.getSizeBytes('templates')).toBe(0);
   });
 
@@ -158,7 +158,7 @@ describe('the template editor', () => {
     const { services } = await openTemplates(EDITOR_URL);
     await fillField('Header text', 'Eastside');
     services.writeFaults.failWhen(() => true);
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText(/could not be completed/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Header text')).toHaveDisplayValue('Eastside');
   });
@@ -168,8 +168,8 @@ describe('the template editor', () => {
     await fillField('Header text', 'Eastside');
     await setTier(services, 'free');
     await settleApp();
-    await press('Save');
-    await press(/^Subscribe for/);
+    await pressControl('Save');
+    await pressControl(/^Subscribe for/);
     expect((await readTemplate(services)).headerText).toBe('Eastside');
   });
 });

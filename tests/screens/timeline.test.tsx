@@ -6,7 +6,7 @@ import { getPhotoPath } from '@/lib/storage/paths';
 
 import { createImageBytes } from '../../dev/stand-ins';
 import { buildMediaItem } from '../support/record-builders';
-import { fillField, press, renderApp } from '../support/render-app';
+import { fillField, pressControl, renderApp } from '../support/render-app';
 import { storeMeasurement } from '../support/synthetic-measurement';
 
 const RESULTS_PATH = '/measurements/measurement-1';
@@ -44,7 +44,7 @@ async function renderResults(items?: MediaItem[], overrides?: Partial<Measuremen
 describe('the timeline', () => {
   it('puts the cursor on a tapped item', async () => {
     await renderResults([NOTE, MARKER]);
-    await press(/^Mark, 00:30/);
+    await pressControl(/^Mark, 00:30/);
     expect(screen.getByText(/:30 · 80\.0/)).toBeOnTheScreen();
   });
 
@@ -53,34 +53,34 @@ describe('the timeline', () => {
     await services.records.getMediaItems(measurement.id).save({ ...MARKER, tOffsetS: 600 });
     await renderApp({ services, initialUrl: RESULTS_PATH });
 
-    await press(/^Mark, 10:00/);
+    await pressControl(/^Mark, 10:00/);
 
     expect(screen.getByLabelText(/^Time history from 22:04:00 to 22:06:00/)).toBeOnTheScreen();
   });
 
   it('edits a note', async () => {
     await renderResults([NOTE]);
-    await press('Edit note at 00:20');
+    await pressControl('Edit note at 00:20');
     await fillField('Note text', 'Third chiller started');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Third chiller started')).toBeOnTheScreen();
   });
 
   it('deletes a mark from Edit measurement after asking', async () => {
     const { readItems } = await renderResults([NOTE, MARKER]);
-    await press('Edit');
-    await press('Edit mark at 00:30');
-    await press('Delete mark');
-    await press('Delete');
+    await pressControl('Edit');
+    await pressControl('Edit mark at 00:30');
+    await pressControl('Delete mark');
+    await pressControl('Delete');
     expect(await readItems()).toEqual([NOTE]);
   });
 
   it('adds a note afterwards at a typed time, and says so', async () => {
     await renderResults();
-    await press('Add note');
+    await pressControl('Add note');
     await fillField('Note text', 'Window was open');
     await fillField('Elapsed time', '0:15');
-    await press('Save');
+    await pressControl('Save');
     const name = /^Note, 00:15, Window was open, Added afterwards/;
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
@@ -88,17 +88,17 @@ describe('the timeline', () => {
   it('adds a photo afterwards from a file', async () => {
     const { services } = await renderResults();
     services.documentPicker.document = { name: 'site.jpg', bytes: createImageBytes() };
-    await press('Add photo');
-    await press('Choose an image file');
+    await pressControl('Add photo');
+    await pressControl('Choose an image file');
     expect(screen.getByRole('button', { name: 'Open photo at 01:00' })).toBeOnTheScreen();
   });
 
   it('links to system settings for a photo when the camera is denied', async () => {
     const { services } = await renderResults();
     services.camera.permission.status = 'denied';
-    await press('Add photo');
-    await press('Take photo');
-    await press('Open system settings');
+    await pressControl('Add photo');
+    await pressControl('Take photo');
+    await pressControl('Open system settings');
     expect(services.systemSettings.openCount).toBe(1);
   });
 
@@ -106,7 +106,7 @@ describe('the timeline', () => {
     await renderResults(
       Array.from({ length: 500 }, (_, index) => ({ ...MARKER, id: `marker-${index}` })),
     );
-    await press('Show all 500');
+    await pressControl('Show all 500');
     expect(screen.getAllByRole('button', { name: /^Mark, / }).length).toBeLessThan(30);
   });
 
@@ -131,33 +131,33 @@ describe('the photo view', () => {
 
   it('steps over other items to the next photo', async () => {
     await renderResults([...photos, NOTE]);
-    await press('Open photo at 00:10');
-    await press('Next photo');
+    await pressControl('Open photo at 00:10');
+    await pressControl('Next photo');
     expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
   });
 
   it('captions a photo', async () => {
     await renderResults(photos);
-    await press('Open photo at 00:10');
-    await press('Edit');
+    await pressControl('Open photo at 00:10');
+    await pressControl('Edit');
     await fillField('Caption', 'Chiller bank');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Chiller bank')).toBeOnTheScreen();
   });
 
   it('returns to Results after deleting its photo', async () => {
     const { getPathname, readItems } = await renderResults(photos);
-    await press('Open photo at 00:10');
-    await press('Edit');
-    await press('Delete photo');
-    await press('Delete');
+    await pressControl('Open photo at 00:10');
+    await pressControl('Edit');
+    await pressControl('Delete photo');
+    await pressControl('Delete');
     expect(getPathname()).toBe(RESULTS_PATH);
     expect(await readItems()).toMatchObject([{ id: 'second' }]);
   });
 
   it('shows a message for a file that cannot be decoded', async () => {
     await renderResults([{ ...photos[0], caption: 'Chiller bank' }]);
-    await press('Open photo at 00:10');
+    await pressControl('Open photo at 00:10');
     fireEvent(screen.getByLabelText('Chiller bank'), 'error', { nativeEvent: { error: 'decode' } });
     expect(screen.getByText('Photo missing')).toBeOnTheScreen();
   });

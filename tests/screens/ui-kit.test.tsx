@@ -6,7 +6,7 @@ import { Button, Sheet, Text } from '@/components/ui';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useGuardedPress';
 import { showToast } from '@/lib/toast';
 
-import { advanceTimers, press, renderApp } from '../support/render-app';
+import { advanceTimers, pressControl, renderApp } from '../support/render-app';
 
 function renderRoute(Component: () => ReactElement) {
   return renderApp({ initialUrl: '/subject', extraRoutes: { subject: Component } });
@@ -66,14 +66,14 @@ describe('Sheet', () => {
         </>
       );
     });
-    await press('Open');
+    await pressControl('Open');
     return onClose;
   }
 
   it('asks before it discards input', async () => {
     const onClose = await openSheet(true);
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
@@ -97,7 +97,7 @@ describe('toast', () => {
     await renderApp();
     act(() => showToast({ message: 'Excluded', action: { label: 'Undo', onPress } }));
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(onPress).toHaveBeenCalledTimes(1);
   });
@@ -134,7 +134,7 @@ describe('a route that throws', () => {
     await renderRoute(ThrowingRoute);
     expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('No projects yet')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import type { Signal, TestServices } from '../../dev/stand-ins';
 import { READING_AUDIO_S } from './calibration';
 import { playAudio } from './live-measurement';
-import { press } from './render-app';
+import { pressControl } from './render-app';
 
 export async function playSignal(
   services: TestServices,
@@ -13,6 +13,6 @@ export async function playSignal(
 }
 
 export async function takeReading(services: TestServices, signal: Signal, buttonName = 'Start') {
-  await press(buttonName);
+  await pressControl(buttonName);
   await playSignal(services, signal);
 }

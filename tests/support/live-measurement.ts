@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { createTestServices, type TestServices } from '../../dev/stand-ins';
 import { buildProject } from './record-builders';
 import { PRE_ROLL_S } from './recording';
-import { press, renderApp, settleApp } from './render-app';
+import { pressControl, renderApp, settleApp } from './render-app';
 
 export async function renderSetup(services = createTestServices()) {
   const { id } = await services.records.projects.save(buildProject());
@@ -17,7 +17,7 @@ export async function playAudio({ audioInput }: TestServices, durationS: number)
 
 /** Presses Start in Setup and plays the pre-roll, so that the next audio is at offset 0. */
 export async function pressStart(services: TestServices): Promise<void> {
-  await press('Start');
+  await pressControl('Start');
   await playAudio(services, PRE_ROLL_S);
 }
 
@@ -28,8 +28,8 @@ export async function renderLive(services = createTestServices()) {
 }
 
 export async function pressStop(): Promise<void> {
-  await press('Stop');
-  await press('Stop and save');
+  await pressControl('Stop');
+  await pressControl('Stop and save');
 }
 
 export async function readOnlyMeasurement({ records }: TestServices) {

@@ -51,7 +51,7 @@ export async function renderApp({
 }
 
 /** Presses a control once, then waits out the double-tap interval. */
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
   await settleApp();

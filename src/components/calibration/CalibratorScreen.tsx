@@ -86,7 +86,7 @@ export function CalibratorScreen({ status, settings, checkedCalibration }: Calib
         start={
           <>
             {!isWide && toneFields}
-            <ReadingCard device={device} run={run} />
+            <ReadingCard device={device} run={run} checkedCalibration={checkedCalibration} />
           </>
         }
         end={

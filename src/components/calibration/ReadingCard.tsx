@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Pill, Text } from '@/components/ui';
+import { computeDrift } from '@/core/calibration/post-calibration';
 import { READING_DURATION_S } from '@/core/calibration/reading';
+import { MAX_DRIFT_DB } from '@/core/calibration/tolerances';
+import { formatLevelDifference } from '@/core/format/numbers';
 import type { CalibratorReading, Device } from '@/core/records';
 import type { CalibrationRun } from '@/hooks/useCalibration';
 import { describeUnit } from '@/lib/devices/device-text';
@@ -10,9 +13,28 @@ import { spacing } from '@/theme';
 
 import { ReadingRing } from './ReadingRing';
 
-function Verdict({ reading: { failure } }: { reading: CalibratorReading }) {
+interface VerdictProps {
+  reading: CalibratorReading;
+  checkedCalibration?: CalibratorReading;
+}
+
+function Verdict({ reading: { failure, offsetDb }, checkedCalibration }: VerdictProps) {
   const { t } = useTranslation();
-  if (!failure) return <Pill tone="success" label={t('calibration.reading.passed')} />;
+  if (!failure) {
+    const drift = checkedCalibration && computeDrift(checkedCalibration, offsetDb);
+    return (
+      <>
+        <Pill tone="success" label={t('calibration.reading.passed')} />
+        {drift?.isDriftExcessive && (
+          <Text variant="rowTitle" color="danger" align="center">
+            {t('calibration.card.driftTitle', {
+              drift: formatLevelDifference(drift.driftDb, MAX_DRIFT_DB),
+            })}
+          </Text>
+        )}
+      </>
+    );
+  }
   return (
     <>
       <Pill tone="danger" label={t('calibration.reading.failed')} />
@@ -28,8 +50,15 @@ function Verdict({ reading: { failure } }: { reading: CalibratorReading }) {
   );
 }
 
+interface ReadingCardProps {
+  device: Device;
+  run: CalibrationRun;
+  /** The calibration of the measurement that is being checked. */
+  checkedCalibration?: CalibratorReading;
+}
+
 /** The instruction before a reading, the live level during it and the verdict after it. */
-export function ReadingCard({ device, run }: { device: Device; run: CalibrationRun }) {
+export function ReadingCard({ device, run, checkedCalibration }: ReadingCardProps) {
   const { t } = useTranslation();
   const { isRunning, progress } = run;
   const reading = run.attempt?.reading;
@@ -44,7 +73,7 @@ export function ReadingCard({ device, run }: { device: Device; run: CalibrationR
       />
       <Column accessible aria-live="polite" align="center" gap="sm">
         {reading ? (
-          <Verdict reading={reading} />
+          <Verdict reading={reading} checkedCalibration={checkedCalibration} />
         ) : (
           <Text color="textMuted" align="center">
             {isRunning

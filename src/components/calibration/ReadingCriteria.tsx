@@ -39,6 +39,7 @@ export function ReadingCriteria({ attempt, previous, isCheck }: ReadingCriteriaP
 
   return (
     <ListGroup>
+      {drift && isCheck && <DriftRow {...drift} />}
       {reading.failure === 'clipping' && (
         <ListRow
           {...getBadge('clipping')}
@@ -70,7 +71,6 @@ export function ReadingCriteria({ attempt, previous, isCheck }: ReadingCriteriaP
         subtitle={t('calibration.criteria.limit', { limitDb: MAX_DEVIATION_DB })}
         value={t('calibration.decibels', { value: `±${formatDecimal(deviationDb, 2)}` })}
       />
-      {drift && isCheck && <DriftRow {...drift} />}
       {drift && !isCheck && (
         <ListRow
           icon={History}
