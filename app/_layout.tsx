@@ -1,5 +1,5 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { MeasurementBanner } from '@/components/live/MeasurementBanner';
 import { NavigationTheme } from '@/components/navigation/NavigationTheme';

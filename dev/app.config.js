@@ -1,4 +1,4 @@
-const { name, slug, scheme, version, ios, android, extra } = require('../app.config');
+const { android, extra, ios, name, scheme, slug, version } = require('../app.config');
 
 module.exports = {
   name,

@@ -1,6 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
-
 import type { Billing, Clock, Offering, StoreEntitlement } from '@/services';
+import { addMonths } from 'date-fns/addMonths';
 
 export const BILLING_MODES = ['normal', 'slow', 'unreachable', 'cancelled', 'declined'] as const;
 export type BillingMode = (typeof BILLING_MODES)[number];

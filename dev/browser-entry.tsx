@@ -1,7 +1,6 @@
+import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
-
-import { AppRoot } from '@/AppRoot';
 
 import { installPhoneRendering } from './browser/phone-rendering';
 import { createPreview } from './browser/preview';

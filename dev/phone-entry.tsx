@@ -1,8 +1,7 @@
-import { registerRootComponent } from 'expo';
-import { registerDevMenuItems } from 'expo-dev-client';
-
 import { AppRoot } from '@/AppRoot';
 import { createNativeServices } from '@/platform/native-services';
+import { registerRootComponent } from 'expo';
+import { registerDevMenuItems } from 'expo-dev-client';
 
 import { BILLING_MODES, createFakeBilling } from './billing.fake';
 

@@ -1,5 +1,5 @@
-import { interruptions } from '../src/i18n/en/interruptions';
 import { expect, test } from './support/fixtures';
+import { interruptions } from '../src/i18n/en/interruptions';
 
 const { causes } = interruptions;
 

@@ -1,7 +1,7 @@
-import type { DemoName } from '../dev/demo/load-demo';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { listPdfImages, readPdfPages } from './support/pdf';
+import type { DemoName } from '../dev/demo/load-demo';
 
 // About twice a page that holds only its header, its footer and one note.
 const MIN_PAGE_CHARACTER_COUNT = 400;

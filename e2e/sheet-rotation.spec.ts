@@ -1,6 +1,5 @@
-import { SCREEN_SIZES } from '../dev/panel/screen-sizes';
-
 import { expect, test } from './support/fixtures';
+import { SCREEN_SIZES } from '../dev/panel/screen-sizes';
 
 test('a sheet taller than the rotated window stays in view', async ({ app, page }) => {
   await app.open('/measurements/demo-chillers-on/edit', { demos: ['depot'], tier: 'premium' });

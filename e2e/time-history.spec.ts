@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getPlotArea } from '../src/core/charts/plot-area';
 import { test } from './support/fixtures';
+import { getPlotArea } from '../src/core/charts/plot-area';
 
 const RESULTS_PATH = '/measurements/demo-chillers-on';
 

@@ -1,13 +1,13 @@
-import { InputPrompt } from '@/components/devices/InputPrompt';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 
 import { CalibrationHistory } from '@/components/calibration/CalibrationHistory';
 import { ConnectedDeviceCard } from '@/components/devices/ConnectedDeviceCard';
+import { InputPrompt } from '@/components/devices/InputPrompt';
 import { OtherMicrophones } from '@/components/devices/OtherMicrophones';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { Section, QueryState, Screen, SplitView } from '@/components/ui';
+import { QueryState, Screen, Section, SplitView } from '@/components/ui';
 import { useConnectedMicrophone } from '@/hooks/useConnectedMicrophone';
+import { useIsWide } from '@/hooks/useIsWide';
 
 export default function DevicesRoute() {
   const { t } = useTranslation();

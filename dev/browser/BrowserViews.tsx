@@ -1,10 +1,9 @@
+import type { PositionMapProps, ReportPreviewProps } from '@/services';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import type { PositionMapProps, ReportPreviewProps } from '@/services';
-
-import { drawStreetMap } from '../drawings/street-map';
 import { SITE_PHOTOS } from '../drawings/site-photos';
+import { drawStreetMap } from '../drawings/street-map';
 
 const DEFAULT_VIEWPORT_WIDTH_PX = 980;
 

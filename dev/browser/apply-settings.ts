@@ -1,7 +1,7 @@
-import { DEFAULT_FREE_BYTES } from '../stand-ins/memory-volume';
-import { SIMULATED_INPUTS } from '../stand-ins/simulated-inputs';
 import type { BrowserServices } from './browser-services';
 import type { PreviewSettings } from './preview-settings';
+import { DEFAULT_FREE_BYTES } from '../stand-ins/memory-volume';
+import { SIMULATED_INPUTS } from '../stand-ins/simulated-inputs';
 
 const FREE_BYTES_BY_DISK = { normal: DEFAULT_FREE_BYTES, low: 150e6, full: 0 };
 

@@ -1,8 +1,8 @@
 import type { DocumentPicker, PdfPrinter, ShareSheet } from '@/services';
 
+import type { BrowserVolume } from './browser-volume';
 import { PRINT_ENDPOINT_PATH, type PrintJob } from '../server/print-job';
 import { readSharedFile } from '../stand-ins/fake-documents';
-import type { BrowserVolume } from './browser-volume';
 
 /** Opens the browser's file dialog; resolves undefined on Cancel. */
 export function pickFile(mimeTypes: string[]): Promise<File | undefined> {

@@ -1,12 +1,7 @@
-import { v4 as createUuid } from 'uuid';
-
 import { createDependencies } from '@/lib/dependencies';
 import type { KeyValueStore, Services } from '@/services';
+import { v4 as createUuid } from 'uuid';
 
-import { SITE_PHOTOS } from '../drawings/site-photos';
-import { createFakeCamera } from '../stand-ins/fake-camera';
-import { createFakeClock, type FakeClock } from '../stand-ins/fake-clock';
-import { createSimulatedPhone } from '../stand-ins/simulated-phone';
 import {
   createBrowserDocumentPicker,
   createBrowserPdfPrinter,
@@ -16,6 +11,10 @@ import { createBrowserImageProcessor } from './browser-image-processor';
 import type { BrowserVolume } from './browser-volume';
 import { DrawnPositionMap, FrameReportPreview, ViewfinderScene } from './BrowserViews';
 import type { PreviewSettings } from './preview-settings';
+import { SITE_PHOTOS } from '../drawings/site-photos';
+import { createFakeCamera } from '../stand-ins/fake-camera';
+import { createFakeClock, type FakeClock } from '../stand-ins/fake-clock';
+import { createSimulatedPhone } from '../stand-ins/simulated-phone';
 
 const PHOTO_FORMAT = { maxEdgePx: 1200, format: 'jpeg' } as const;
 

@@ -1,3 +1,4 @@
+import type { PreviewSettings } from './preview-settings';
 import {
   createClippingTone,
   createNoise,
@@ -7,7 +8,6 @@ import {
   modulateSignal,
   type Signal,
 } from '../stand-ins/signals';
-import type { PreviewSettings } from './preview-settings';
 
 /** Filters white noise with one pole, keeping its level at levelDb. */
 function createLowPassNoise(levelDb: number, pole: number, seed: number): Signal {

@@ -1,11 +1,7 @@
+import type { Tier } from '@/core/records';
 import { type Href, router } from 'expo-router';
 import { createStore } from 'zustand';
 
-import type { Tier } from '@/core/records';
-
-import { type DemoName, loadDemo } from '../demo/load-demo';
-import { BUFFER_DURATION_MS } from '../stand-ins/fake-audio-input';
-import { setTier } from '../stand-ins/set-tier';
 import { applySettings } from './apply-settings';
 import { createAudioSource } from './audio-source';
 import { createBrowserServices } from './browser-services';
@@ -13,6 +9,9 @@ import { BrowserVolume } from './browser-volume';
 import { PersistentMap } from './persistent-map';
 import { loadSettings, type PreviewSettings, saveSettings } from './preview-settings';
 import { createPreviewSignal } from './preview-signals';
+import { type DemoName, loadDemo } from '../demo/load-demo';
+import { BUFFER_DURATION_MS } from '../stand-ins/fake-audio-input';
+import { setTier } from '../stand-ins/set-tier';
 
 declare global {
   interface Window {

@@ -1,6 +1,3 @@
-import { set } from 'date-fns/set';
-import { subDays } from 'date-fns/subDays';
-
 import {
   applyCaptureFormat,
   createDeviceSnapshot,
@@ -13,6 +10,8 @@ import type { Dependencies } from '@/lib/dependencies';
 import { createDevice, isDeviceOfInput } from '@/lib/devices/connected-microphone';
 import { computeResults } from '@/lib/samples';
 import { getMeasurementDirectory, getPhotoPath } from '@/lib/storage/paths';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 
 import { SIMULATED_POSITION } from '../stand-ins/fake-system';
 import { SIMULATED_INPUTS } from '../stand-ins/simulated-inputs';

@@ -1,9 +1,9 @@
-import { BUILT_IN_TEMPLATES } from '@/lib/templates/built-in-templates';
 import { getTemplateDirectory } from '@/lib/storage/paths';
+import { BUILT_IN_TEMPLATES } from '@/lib/templates/built-in-templates';
 
-import { COMPANY_LOGO, SITE_PHOTOS } from '../drawings/site-photos';
 import type { DemoWriter } from './demo-writer';
 import { createBandOffsetsDb, createLevelProfile } from './level-profiles';
+import { COMPANY_LOGO, SITE_PHOTOS } from '../drawings/site-photos';
 
 const PROJECT_ID = 'demo-depot';
 

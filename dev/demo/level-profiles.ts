@@ -1,7 +1,6 @@
-import sumBy from 'lodash/sumBy';
-
 import { BAND_CENTERS_HZ } from '@/core/dsp/meter-block';
 import { toEnergy, toLevelDb } from '@/core/levels';
+import sumBy from 'lodash/sumBy';
 
 import { createRandom } from '../stand-ins/signals';
 

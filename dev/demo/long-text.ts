@@ -1,8 +1,8 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/core/records';
 
-import { PORTRAIT_PHOTO, SITE_PHOTOS } from '../drawings/site-photos';
 import type { DemoWriter } from './demo-writer';
 import { createLevelProfile } from './level-profiles';
+import { PORTRAIT_PHOTO, SITE_PHOTOS } from '../drawings/site-photos';
 
 const NAME =
   'Abwasserreinigungsanlagenerweiterung <phase 2> & "west" boundary, second-floor façade'.slice(

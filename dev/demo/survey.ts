@@ -1,8 +1,8 @@
 import { secondsInDay } from 'date-fns/constants';
 
-import { SITE_PHOTOS } from '../drawings/site-photos';
 import type { DemoWriter } from './demo-writer';
 import { createTrafficProfile } from './level-profiles';
+import { SITE_PHOTOS } from '../drawings/site-photos';
 
 /** One unattended 24 h measurement against a limit. */
 export async function saveSurvey(writer: DemoWriter): Promise<void> {

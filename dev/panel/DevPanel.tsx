@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { SettingField } from './SettingField';
 import { pickFile } from '../browser/browser-documents';
 import type { Preview } from '../browser/preview';
 import type { PreviewSettings } from '../browser/preview-settings';
-import { SettingField } from './SettingField';
 
 export function DevPanel({ preview }: { preview: Preview }) {
   const [errorMessage, setErrorMessage] = useState<string>();

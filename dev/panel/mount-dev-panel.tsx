@@ -1,8 +1,8 @@
 import { createRoot } from 'react-dom/client';
 
-import type { Preview } from '../browser/preview';
 import { DevPanel } from './DevPanel';
 import { PANEL_SLOT_ID } from './Workbench';
+import type { Preview } from '../browser/preview';
 
 const TOGGLE_KEY = 'F2';
 

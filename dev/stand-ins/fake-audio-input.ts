@@ -1,6 +1,5 @@
-import range from 'lodash/range';
-
 import type { AudioInput, AudioInterruptionCause, CaptureStartFailure } from '@/services';
+import range from 'lodash/range';
 
 import { FakeAudioCapture } from './fake-audio-capture';
 import type { FakeClock } from './fake-clock';

@@ -1,6 +1,5 @@
-import { type ComponentType, createElement, useEffect, useImperativeHandle } from 'react';
-
 import type { Camera, ViewfinderProps } from '@/services';
+import { type ComponentType, createElement, useEffect, useImperativeHandle } from 'react';
 
 import { createFakePermissionSource, type FakePermissionSource } from './fake-permission';
 

@@ -1,6 +1,5 @@
-import { strFromU8, strToU8 } from 'fflate';
-
 import type { DocumentPicker, PageLayout, PdfPrinter, ShareSheet } from '@/services';
+import { strFromU8, strToU8 } from 'fflate';
 
 import type { MemoryVolume } from './memory-volume';
 

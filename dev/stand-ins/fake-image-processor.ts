@@ -1,7 +1,6 @@
+import type { ImageProcessor, ResizeOptions } from '@/services';
 import { fromByteArray } from 'base64-js';
 import { strToU8 } from 'fflate';
-
-import type { ImageProcessor, ResizeOptions } from '@/services';
 
 import type { MemoryVolume } from './memory-volume';
 

@@ -1,7 +1,6 @@
+import type { FileStore } from '@/services';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-
-import type { FileStore } from '@/services';
 
 import { MemoryVolume } from './memory-volume';
 import { WriteFaults } from './write-faults';

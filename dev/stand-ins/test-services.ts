@@ -1,7 +1,6 @@
-import { createElement } from 'react';
-
 import { createDependencies } from '@/lib/dependencies';
 import type { PositionMapProps, ReportPreviewProps, Services } from '@/services';
+import { createElement } from 'react';
 
 import { createFakeCamera } from './fake-camera';
 import { createFakeClock } from './fake-clock';

@@ -1,5 +1,3 @@
-import type { AppDriver } from '../support/app-driver';
-import { expect, test } from '../support/fixtures';
 import {
   createProject,
   fillField,
@@ -9,6 +7,8 @@ import {
   shareReportPages,
   startMeasurement,
 } from './job-steps';
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
 
 async function measurePlant(app: AppDriver): Promise<void> {
   await fillField(app, 'Name', 'Chillers on');

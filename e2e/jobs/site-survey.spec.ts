@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, test } from '../support/fixtures';
 import { fillField, saveSharedFile, selectOption, shareReportPages } from './job-steps';
+import { expect, test } from '../support/fixtures';
 
 // Metering a day of audio takes too long for a test, so the job starts from the stored demo.
 test('reports a 24 h survey against a limit as PDF and CSV', async ({ app }) => {

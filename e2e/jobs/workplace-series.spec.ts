@@ -1,6 +1,5 @@
 import range from 'lodash/range';
 
-import { expect, test } from '../support/fixtures';
 import {
   createProject,
   fillField,
@@ -10,6 +9,7 @@ import {
   shareReportPages,
   startMeasurement,
 } from './job-steps';
+import { expect, test } from '../support/fixtures';
 
 const DURATION_S = 5;
 const LEVELS_DB = range(70, 90);

@@ -1,6 +1,6 @@
-import { declareReadStateTests } from '../support/read-states';
 import type { AppDriver } from '../support/app-driver';
 import { test } from '../support/fixtures';
+import { declareReadStateTests } from '../support/read-states';
 
 async function openDetails(app: AppDriver) {
   await app.pressButton(/^Microphone details/);

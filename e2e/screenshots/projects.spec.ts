@@ -1,5 +1,5 @@
-import { declareReadStateTests } from '../support/read-states';
 import { test } from '../support/fixtures';
+import { declareReadStateTests } from '../support/read-states';
 
 test('empty list and form', async ({ app, page, takeScreenshots }) => {
   await app.open('/');

@@ -1,5 +1,5 @@
-import { declareReadStateTests } from '../support/read-states';
 import { test } from '../support/fixtures';
+import { declareReadStateTests } from '../support/read-states';
 
 test('settings', async ({ app, takeScreenshots }) => {
   await app.open('/settings', { demos: ['depot'], tier: 'premium' });

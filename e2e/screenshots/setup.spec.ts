@@ -1,5 +1,5 @@
-import { declareReadStateTests } from '../support/read-states';
 import { test } from '../support/fixtures';
+import { declareReadStateTests } from '../support/read-states';
 
 const SETUP_PATH = '/projects/demo-depot/setup';
 const SERIES_PATH = `${SETUP_PATH}?previousMeasurementId=demo-chillers-on`;

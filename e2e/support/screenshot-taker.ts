@@ -2,9 +2,9 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { sizes } from '../../src/theme/metrics';
 import { findScreenFaults } from './screen-faults';
 import { getSelectedVariants, type Variant } from './variants';
+import { sizes } from '../../src/theme/metrics';
 
 export const ARTIFACTS_DIRECTORY = path.resolve(__dirname, '../../artifacts');
 

@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import type { Browser, Page } from '@playwright/test';
 
+import { EXPORT_DIRECTORY } from './export-preview';
 import { PRINT_ENDPOINT_PATH } from '../../dev/server/print-job';
 import { printPdf } from '../../dev/server/print-pdf';
-import { EXPORT_DIRECTORY } from './export-preview';
 
 /** Answers the page's requests as the dev server would, from the static export. */
 export async function servePreview(page: Page, browser: Browser): Promise<void> {

@@ -1,5 +1,5 @@
-import { createNoise, createTone, mixSignals, type Signal } from '../../dev/stand-ins/signals';
 import { type AnalysisSettings, analyzeRecording } from './analyze-recording';
+import { createNoise, createTone, mixSignals, type Signal } from '../../dev/stand-ins/signals';
 
 const FULL_SCALE_DB = 120;
 

@@ -6,10 +6,10 @@ import { coversWholeSpan, findRangeProblem, type TimeRange } from '@/core/levels
 import { encodeRecord } from '@/core/sample-file';
 import { computeResults, createSampleWriter, type SampleWriter } from '@/lib/samples';
 
-import { createFakeClock } from '../../dev/stand-ins/fake-clock';
-import { createMemoryFileStore } from '../../dev/stand-ins/memory-file-store';
 import type { Recording } from './decode-wav';
 import { createPreRoll, PRE_ROLL_S } from './pre-roll';
+import { createFakeClock } from '../../dev/stand-ins/fake-clock';
+import { createMemoryFileStore } from '../../dev/stand-ins/memory-file-store';
 
 export interface AnalysisSettings extends Weightings {
   /** Level = 10 lg(mean square) + fullScaleDb. */

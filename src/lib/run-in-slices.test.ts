@@ -1,6 +1,6 @@
-import { createFakeClock } from '../../dev/stand-ins/fake-clock';
 import { AbortError } from './abort';
 import { runInSlices } from './run-in-slices';
+import { createFakeClock } from '../../dev/stand-ins/fake-clock';
 
 /** Returns a task of ten steps that take 5 ms each. */
 function createTask() {

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 
 import { DEFAULT_SETTINGS, type Tier } from '@/core/records';
 
+import { relaunchTestServices } from '../../dev/stand-ins';
 import { startRecording } from '../support/recording';
 import { advanceTimers, fillField, pressControl, renderApp } from '../support/render-app';
 import { saveMeasurement, setUpProject } from '../support/report-fixtures';
-import { relaunchTestServices } from '../../dev/stand-ins';
 
 const PERSISTER_THROTTLE_MS = 1000;
 

@@ -1,10 +1,10 @@
 import { openBackup, restoreBackup } from '@/lib/backup/restore-backup';
 import { shareBackup } from '@/lib/backup/share-backup';
 
-import type { TestServices } from '../../dev/stand-ins';
 import { buildCalibration } from './record-builders';
 import { saveMeasurement, saveMediaItem, setUpProject } from './report-fixtures';
 import { getVaryingLevelDb } from './synthetic-measurement';
+import type { TestServices } from '../../dev/stand-ins';
 
 /** Project 'project-1': a source measurement with media, its residual and two calibrations. */
 export async function setUpBackupSource(): Promise<TestServices> {

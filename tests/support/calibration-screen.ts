@@ -1,7 +1,7 @@
-import type { Signal, TestServices } from '../../dev/stand-ins';
 import { READING_AUDIO_S } from './calibration';
 import { playAudio } from './live-measurement';
 import { pressControl } from './render-app';
+import type { Signal, TestServices } from '../../dev/stand-ins';
 
 export async function playSignal(
   services: TestServices,

@@ -4,9 +4,9 @@ import { BlockRecorder } from '@/lib/recording/block-recorder';
 import { getSampleFilePath } from '@/lib/samples';
 import type { FileStore } from '@/services';
 
-import { createTestServices } from '../../dev/stand-ins';
 import { buildMeterBlock } from './meter-block-builder';
 import { buildMeasurement } from './record-builders';
+import { createTestServices } from '../../dev/stand-ins';
 
 const DAY_COUNT = 3;
 const BLOCKS_PER_DAY = 24 * 60 * 60 * 8;

@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import { createTestServices, type TestServices } from '../../dev/stand-ins';
 import { buildProject } from './record-builders';
 import { PRE_ROLL_S } from './recording';
 import { pressControl, renderApp, settleApp } from './render-app';
+import { createTestServices, type TestServices } from '../../dev/stand-ins';
 
 export async function renderSetup(services = createTestServices()) {
   const { id } = await services.records.projects.save(buildProject());

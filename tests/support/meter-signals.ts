@@ -2,8 +2,8 @@ import meanBy from 'lodash/meanBy';
 
 import {
   createLevelMeter,
-  PRE_ROLL_BLOCK_COUNT,
   type LevelMeterOptions,
+  PRE_ROLL_BLOCK_COUNT,
 } from '@/core/dsp/level-meter';
 import { BLOCK_DURATION_S, type MeterBlock } from '@/core/dsp/meter-block';
 

@@ -1,9 +1,9 @@
 import type { MeasurementRequest } from '@/lib/recording/open-measurement';
 import { Recorder } from '@/lib/recording/recorder';
 
-import { createTestServices, type TestServices } from '../../dev/stand-ins';
 import { getFirstUnit } from './calibration';
 import { buildProject } from './record-builders';
+import { createTestServices, type TestServices } from '../../dev/stand-ins';
 
 export const PRE_ROLL_S = 0.5;
 

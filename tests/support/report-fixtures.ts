@@ -4,6 +4,7 @@ import type { Measurement, MediaItem, ReportTemplate, SectionKey, Tier } from '@
 import { computeResults } from '@/lib/samples';
 import { getPhotoPath } from '@/lib/storage/paths';
 
+import { buildMeasurement, buildProject } from './record-builders';
 import {
   createImageBytes,
   createTestServices,
@@ -11,7 +12,6 @@ import {
   type TestServices,
 } from '../../dev/stand-ins';
 import { type SyntheticSamples, writeSyntheticSamples } from '../../dev/synthetic-samples';
-import { buildMeasurement, buildProject } from './record-builders';
 
 /** Text that markup, a spreadsheet or a file name could take for something else. */
 export const HOSTILE_TEXT = '=1+1 <script>"a", b;</style>\n東京/Склад';

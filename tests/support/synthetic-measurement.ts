@@ -1,9 +1,9 @@
 import type { Measurement } from '@/core/records';
 import { computeResults } from '@/lib/samples';
 
+import { buildMeasurement, buildProject } from './record-builders';
 import { createTestServices } from '../../dev/stand-ins';
 import { type SyntheticSamples, writeSyntheticSamples } from '../../dev/synthetic-samples';
-import { buildMeasurement, buildProject } from './record-builders';
 
 /** Returns new services that hold the sample files of a measurement, but not its record. */
 export function setUpSamples(samples: SyntheticSamples, overrides: Partial<Measurement> = {}) {

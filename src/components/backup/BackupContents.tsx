@@ -4,7 +4,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useTranslation } from 'react-i18next';
 
-import { Section, ListGroup, ListRow, PageHeader } from '@/components/ui';
+import { ListGroup, ListRow, PageHeader, Section } from '@/components/ui';
 import { formatBytes } from '@/core/format/bytes';
 import type { ProjectRecords } from '@/lib/backup/backup-format';
 

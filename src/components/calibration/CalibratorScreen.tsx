@@ -1,13 +1,12 @@
-import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import {
-  Section,
   goBack,
   NavBar,
   Notice,
   Screen,
+  Section,
   SplitView,
   useUnsavedChangesGuard,
 } from '@/components/ui';
@@ -16,6 +15,7 @@ import type { CalibratorReading, Settings } from '@/core/records';
 import { useCalibrationRun, useSaveReading } from '@/hooks/useCalibration';
 import { useCalibratorForm } from '@/hooks/useCalibratorForm';
 import { useIsUnplugged } from '@/hooks/useConnectedMicrophone';
+import { useIsWide } from '@/hooks/useIsWide';
 import { showToast } from '@/lib/toast';
 
 import { CalibratorActions } from './CalibratorActions';

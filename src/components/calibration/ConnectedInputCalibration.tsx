@@ -1,10 +1,11 @@
-import { InputPrompt } from '@/components/devices/InputPrompt';
-import { DeviceCalibration } from './DeviceCalibration';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InputPrompt } from '@/components/devices/InputPrompt';
 import { NavBar, QueryState, Screen } from '@/components/ui';
 import { useConnectedMicrophone } from '@/hooks/useConnectedMicrophone';
+
+import { DeviceCalibration } from './DeviceCalibration';
 
 /** Calibrates the first device that is found connected. */
 export function ConnectedInputCalibration() {

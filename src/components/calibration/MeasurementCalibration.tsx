@@ -1,9 +1,9 @@
-import { DeviceCalibration } from './DeviceCalibration';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/ui';
 import { useMeasurement } from '@/hooks/useRecords';
 
+import { DeviceCalibration } from './DeviceCalibration';
 import { UnitConfirmation } from './UnitConfirmation';
 
 /** Checks the device and calibration that a measurement used. */

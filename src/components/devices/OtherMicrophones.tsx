@@ -1,9 +1,9 @@
-import { UnreadableNotice } from '@/components/projects/UnreadableNotice';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { DeviceClassBadge } from '@/components/levels';
+import { UnreadableNotice } from '@/components/projects/UnreadableNotice';
 import { ListGroup, ListRow, QueryState, Section } from '@/components/ui';
 import { SUPPORTED_MODELS } from '@/core/microphones/catalogue';
 import type { DeviceStatus } from '@/core/microphones/device-status';

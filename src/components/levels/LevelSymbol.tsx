@@ -1,8 +1,8 @@
-import { useFontScale } from '@/hooks/useFontScale';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { LevelSubscript } from '@/core/format/level-symbols';
+import { useFontScale } from '@/hooks/useFontScale';
 import { getSpokenLevelName } from '@/i18n/spoken-levels';
 import { type ColorName, getMaxFontScale, type TextVariant, typography } from '@/theme';
 

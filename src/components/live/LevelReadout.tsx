@@ -1,4 +1,3 @@
-import type { LiveArrangement } from './live-arrangement';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,8 @@ import { getTraceSubscript } from '@/core/format/level-symbols';
 import { formatLevel } from '@/core/format/numbers';
 import type { Measurement } from '@/core/records';
 import { useRecorderState } from '@/hooks/useRecorder';
+
+import type { LiveArrangement } from './live-arrangement';
 
 const MAX_LIMIT_FONT_SCALE = 1.3;
 

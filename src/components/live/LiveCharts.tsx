@@ -1,4 +1,3 @@
-import type { LiveArrangement } from './live-arrangement';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Lock from 'lucide-react-native/icons/lock';
@@ -6,11 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Card, Column, IconButton, SegmentedControl, Text } from '@/components/ui';
+import { Card, Column, Icon, IconButton, SegmentedControl, Text } from '@/components/ui';
 import type { Measurement } from '@/core/records';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import { spacing } from '@/theme';
 
+import type { LiveArrangement } from './live-arrangement';
 import { LiveGraph } from './LiveGraph';
 import { LiveSpectrum } from './LiveSpectrum';
 

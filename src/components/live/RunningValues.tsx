@@ -1,4 +1,3 @@
-import type { LiveArrangement } from './live-arrangement';
 import { StyleSheet, View } from 'react-native';
 
 import { LevelMetric } from '@/components/levels';
@@ -6,6 +5,8 @@ import { Card } from '@/components/ui';
 import { getSelectedLevels, getSummaryLevels, type Weightings } from '@/core/format/level-symbols';
 import { useRecorderState } from '@/hooks/useRecorder';
 import { spacing } from '@/theme';
+
+import type { LiveArrangement } from './live-arrangement';
 
 // LAeq, LAFmax, LAFmin and LCpeak. The percentiles follow on Results.
 const RUNNING_SUMMARY_COUNT = 4;

@@ -1,5 +1,5 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useMutation } from '@tanstack/react-query';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MicrophoneChecks } from '@/components/devices/MicrophoneChecks';
 import { BackgroundAudioRow } from '@/components/settings/BackgroundAudioRow';

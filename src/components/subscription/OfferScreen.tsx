@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, Screen, SplitView } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import {
-  useOfferings,
-  useStoreRequest,
-  useSubscriptionStatus,
-} from '@/hooks/useSubscription';
+import { useOfferings, useStoreRequest, useSubscriptionStatus } from '@/hooks/useSubscription';
 import type { GatedAction } from '@/lib/entitlement/limits';
 import { useDependencies } from '@/providers/DependenciesProvider';
 

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
-import { useIsShort } from '@/hooks/useIsShort';
-import { spacing } from '@/theme';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Column, Notice } from '@/components/ui';
+import { useIsShort } from '@/hooks/useIsShort';
 import type { StoreRequestMutation } from '@/hooks/useSubscription';
 import type { Offering } from '@/services';
+import { spacing } from '@/theme';
 
 const OUTCOME_TONES = {
   noSubscription: 'neutral',

@@ -1,4 +1,3 @@
-import { useIsShort } from '@/hooks/useIsShort';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -7,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsShort } from '@/hooks/useIsShort';
 import { getErrorMessage } from '@/lib/errors';
 import { spacing, type Tone } from '@/theme';
 

@@ -1,15 +1,15 @@
-import { useFontScale } from '@/hooks/useFontScale';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { useColors } from '@/providers/ThemeProvider';
 import {
-  getMaxFontScale,
-  type TextVariant,
-  typography,
   type ColorName,
+  getMaxFontScale,
   radii,
+  type TextVariant,
   type Tone,
+  typography,
 } from '@/theme';
 
 /** The default export of lucide-react-native/icons/<name>. */

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors } from '@/providers/ThemeProvider';
 import { type ColorName, getMaxFontScale, type TextVariant, typography } from '@/theme';

@@ -5,12 +5,12 @@ import { toEnergy } from '@/core/levels';
 import type { Measurement } from '@/core/records';
 import { computeIntervals, computeResults } from '@/lib/samples';
 
+import { INTERVAL_LENGTHS_MIN, type IntervalLengthMin } from './intervals';
 import {
   getVaryingLevelDb,
   isWithin,
   setUpSamples,
 } from '../../../tests/support/synthetic-measurement';
-import { INTERVAL_LENGTHS_MIN, type IntervalLengthMin } from './intervals';
 
 function computeSteadyIntervals(
   spanS: number,

@@ -1,11 +1,11 @@
 import type { CalibratorReading } from '@/core/records';
 
+import { findPostCalibration } from './post-calibration';
 import {
   buildCalibration,
   buildDeviceSnapshot,
   buildMeasurement,
 } from '../../../tests/support/record-builders';
-import { findPostCalibration } from './post-calibration';
 
 // Runs from 21:55:00 to 21:56:00 with an offset of +1.4 dB.
 const measurement = buildMeasurement();

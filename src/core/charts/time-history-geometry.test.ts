@@ -1,13 +1,13 @@
 import { readHistory } from '@/core/levels';
 import { openSampleSource } from '@/lib/samples';
 
-import { setUpSamples } from '../../../tests/support/synthetic-measurement';
 import type { History } from './history';
 import {
   computeTimeHistoryGeometry,
   getHatchPath,
   type TimeHistoryInput,
 } from './time-history-geometry';
+import { setUpSamples } from '../../../tests/support/synthetic-measurement';
 
 function buildHistory(levelsDb: (number | undefined)[]): History {
   const buckets = levelsDb.map((levelDb, index) => ({

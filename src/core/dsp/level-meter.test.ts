@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
 
+import { UnsupportedSampleRateError } from './level-meter';
 import { createNoise, createSilence, type Signal } from '../../../dev/stand-ins/signals';
 import {
   createBurst,
@@ -15,7 +16,6 @@ import {
   TEST_LEVEL_DB,
   toRelativeDb,
 } from '../../../tests/support/meter-signals';
-import { UnsupportedSampleRateError } from './level-meter';
 
 const TIME_WEIGHTINGS = ['F', 'S', 'I'] as const;
 

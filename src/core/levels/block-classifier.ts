@@ -6,8 +6,8 @@ import {
   getRecordCount,
   NO_LEVEL,
   RecordField,
-  UNMEASURED_FLAGS,
   STORED_UNITS_PER_DB,
+  UNMEASURED_FLAGS,
 } from '@/core/sample-file';
 
 import { type BlockRange, overlapsBlocks } from './excluded-ranges';

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { openSampleSource } from '@/lib/samples';
 
-import type { BlockState, SyntheticSamples } from '../../../dev/synthetic-samples';
-import { isWithin, setUpSamples } from '../../../tests/support/synthetic-measurement';
 import { readHistory } from './history';
 import type { SampleSource } from './sample-source';
+import type { BlockState, SyntheticSamples } from '../../../dev/synthetic-samples';
+import { isWithin, setUpSamples } from '../../../tests/support/synthetic-measurement';
 
 const DAY_S = 24 * 3600;
 const PEAK_OFFSET_S = 51_234.5;

@@ -1,6 +1,6 @@
+import { RunningLevels } from './running-levels';
 import { generateSyntheticRecords } from '../../../dev/synthetic-samples';
 import { isWithin } from '../../../tests/support/synthetic-measurement';
-import { RunningLevels } from './running-levels';
 
 const WEIGHTINGS = { freqWeighting: 'A', timeWeighting: 'F' } as const;
 const EVENT = { fromS: 295, toS: 305 };

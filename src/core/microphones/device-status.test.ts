@@ -1,7 +1,7 @@
 import type { Calibration, Device } from '@/core/records';
 
-import { buildCalibration, buildDeviceSnapshot } from '../../../tests/support/record-builders';
 import { getDeviceStatus, getMaxLevelDb, getMeasuringChain } from './device-status';
+import { buildCalibration, buildDeviceSnapshot } from '../../../tests/support/record-builders';
 
 const umik: Device = buildDeviceSnapshot();
 const builtIn = buildDeviceSnapshot({

@@ -1,8 +1,8 @@
 import type { Measurement } from '@/core/records';
 
+import { listResidualCandidates, saveResidual } from './edit-assessment';
 import { createTestServices } from '../../../dev/stand-ins';
 import { buildMeasurement, buildResults } from '../../../tests/support/record-builders';
-import { listResidualCandidates, saveResidual } from './edit-assessment';
 
 const TOTAL = buildMeasurement({ id: 'total', startedAt: '2027-01-10T12:00:00.000Z' });
 

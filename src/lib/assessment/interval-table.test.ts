@@ -1,7 +1,7 @@
 import { computeIntervals } from '@/lib/samples';
 
-import { setUpSamples } from '../../../tests/support/synthetic-measurement';
 import { chooseIntervalLength, formatIntervalRow } from './interval-table';
+import { setUpSamples } from '../../../tests/support/synthetic-measurement';
 
 describe('chooseIntervalLength', () => {
   it.each([

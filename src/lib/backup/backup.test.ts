@@ -7,6 +7,10 @@ import { buildReport } from '@/lib/report/build-report';
 import { listProjectMeasurements } from '@/lib/storage/project-measurements';
 import { BUILT_IN_TEMPLATES } from '@/lib/templates/built-in-templates';
 
+import { BackupError } from './backup-error';
+import { MANIFEST_PATH, RECORDS_PATH } from './backup-format';
+import { openBackup, restoreBackup } from './restore-backup';
+import { shareBackup } from './share-backup';
 import { createTestServices, setTier } from '../../../dev/stand-ins';
 import {
   createBackup,
@@ -15,10 +19,6 @@ import {
   restoreBytes,
   setUpBackupSource,
 } from '../../../tests/support/backup';
-import { BackupError } from './backup-error';
-import { MANIFEST_PATH, RECORDS_PATH } from './backup-format';
-import { openBackup, restoreBackup } from './restore-backup';
-import { shareBackup } from './share-backup';
 
 const SAMPLE_PATH = 'measurements/measurement-1/samples.bin';
 

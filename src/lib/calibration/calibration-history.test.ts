@@ -1,5 +1,5 @@
-import { buildCalibration } from '../../../tests/support/record-builders';
 import { getCalibrationHistory, isCalibrationStale } from './calibration-history';
+import { buildCalibration } from '../../../tests/support/record-builders';
 
 it("lists one device's calibrations, newest first", () => {
   const calibrations = [

@@ -1,8 +1,8 @@
 import { getDeviceStatus } from '@/core/microphones/device-status';
 import type { Calibration, Device } from '@/core/records';
 
-import { buildCalibration, buildDeviceSnapshot } from '../../../tests/support/record-builders';
 import { summarizeCalibration } from './calibration-text';
+import { buildCalibration, buildDeviceSnapshot } from '../../../tests/support/record-builders';
 
 const NOW = '2027-01-10T22:00:00.000Z';
 const failedAttempt = { failure: 'unstable', at: NOW } as const;

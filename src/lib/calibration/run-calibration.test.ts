@@ -1,6 +1,7 @@
 import { getMeasuringChain } from '@/core/microphones/device-status';
 import { updateDeviceDetails } from '@/lib/devices/saved-devices';
 
+import { runCalibration } from './run-calibration';
 import {
   createClippingTone,
   createNoise,
@@ -20,7 +21,6 @@ import {
   getFirstUnit,
   waitForCapture,
 } from '../../../tests/support/calibration';
-import { runCalibration } from './run-calibration';
 
 async function readSignal(signal: Signal, tone = DEFAULT_TONE) {
   const { services } = await connectMicrophone();

@@ -1,3 +1,4 @@
+import { saveManualOffset, saveReading } from './save-calibration';
 import { createTone, SIMULATED_INPUTS } from '../../../dev/stand-ins';
 import {
   attemptCalibration,
@@ -5,7 +6,6 @@ import {
   connectMicrophone,
   getFirstUnit,
 } from '../../../tests/support/calibration';
-import { saveManualOffset, saveReading } from './save-calibration';
 
 const CALIBRATOR = { calibratorModel: 'B&K 4231', calibratorSerialNumber: '3021456' };
 

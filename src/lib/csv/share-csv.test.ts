@@ -6,6 +6,7 @@ import type { Measurement } from '@/core/records';
 import { AbortError } from '@/lib/abort';
 import { getSampleFilePath } from '@/lib/samples';
 
+import { type CsvOptions, shareCsv } from './share-csv';
 import type { TestServices } from '../../../dev/stand-ins';
 import { buildMeasurement, buildProject } from '../../../tests/support/record-builders';
 import {
@@ -15,7 +16,6 @@ import {
   setUpProject,
 } from '../../../tests/support/report-fixtures';
 import { getVaryingLevelDb, isWithin } from '../../../tests/support/synthetic-measurement';
-import { type CsvOptions, shareCsv } from './share-csv';
 
 type Row = Record<string, string>;
 

@@ -1,6 +1,6 @@
+import { listConnectedUnits, resolveMicrophone, saveCaptureFormat } from './connected-microphone';
 import { createTestServices, SIMULATED_INPUTS } from '../../../dev/stand-ins';
 import { calibrate, connectMicrophone, getFirstUnit } from '../../../tests/support/calibration';
-import { listConnectedUnits, resolveMicrophone, saveCaptureFormat } from './connected-microphone';
 
 it.each([
   ['builtin', SIMULATED_INPUTS.builtIn],

@@ -1,6 +1,6 @@
-import { calibrate, connectMicrophone, getFirstUnit } from '../../../tests/support/calibration';
 import { resolveMicrophone } from './connected-microphone';
 import { addUnit, updateDeviceDetails } from './saved-devices';
+import { calibrate, connectMicrophone, getFirstUnit } from '../../../tests/support/calibration';
 
 async function connectCalibratedMicrophone() {
   const { services, device } = await connectMicrophone();

@@ -1,6 +1,6 @@
-import { createTestServices } from '../../../dev/stand-ins';
 import { readCurrentTier } from './current-tier';
 import { purchaseOffering, refreshEntitlement, restorePurchases } from './subscription';
+import { createTestServices } from '../../../dev/stand-ins';
 
 it('grants premium after a purchase', async () => {
   const services = createTestServices();

@@ -1,5 +1,5 @@
-import { buildMeasurement } from '../../../tests/support/record-builders';
 import { getInitialIds } from './export-choices';
+import { buildMeasurement } from '../../../tests/support/record-builders';
 
 const measurements = [
   buildMeasurement({ id: 'off' }),

@@ -1,11 +1,11 @@
 import type { Calibration, Measurement } from '@/core/records';
 
+import { findConcerns } from './readiness';
 import {
   buildCalibration,
   buildMeasurement,
   buildResults,
 } from '../../../tests/support/record-builders';
-import { findConcerns } from './readiness';
 
 const NOW_MS = Date.parse('2027-01-10T22:30:00.000Z');
 const METADATA = { operator: 'Night team', weather: 'Dry' };

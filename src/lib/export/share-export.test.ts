@@ -1,5 +1,5 @@
-import { createTestServices, type TestServices } from '../../../dev/stand-ins';
 import { EXPORTS_DIRECTORY, shareExport } from './share-export';
+import { createTestServices, type TestServices } from '../../../dev/stand-ins';
 
 function shareByte(services: TestServices): Promise<void> {
   const write = async (path: string) => services.cacheFiles.appendBytes(path, Uint8Array.of(1));

@@ -1,7 +1,7 @@
 import type { Metadata, UnitSystem } from '@/core/records';
 
-import { buildMeasurement } from '../../../tests/support/record-builders';
 import { createEditSchema, type EditFormValues, getEditFormValues } from './edit-form';
+import { buildMeasurement } from '../../../tests/support/record-builders';
 
 function parseEdits(
   changes: Partial<EditFormValues>,

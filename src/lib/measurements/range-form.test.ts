@@ -1,7 +1,7 @@
 import type { ExcludedRange } from '@/core/records';
 
-import { buildMeasurement } from '../../../tests/support/record-builders';
 import { createRangeSchema } from './range-form';
+import { buildMeasurement } from '../../../tests/support/record-builders';
 
 function parseRange(fromS: string, toS: string, otherRanges: ExcludedRange[] = []) {
   const context = { measurement: buildMeasurement(), range: { fromS: 24, toS: 36 }, otherRanges };

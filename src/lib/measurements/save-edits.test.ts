@@ -1,10 +1,10 @@
 import type { ExcludedRange } from '@/core/records';
 import { getSampleFilePath } from '@/lib/samples';
 
+import { saveMeasurementEdits } from './save-edits';
 import { setTier } from '../../../dev/stand-ins';
 import type { SyntheticSamples } from '../../../dev/synthetic-samples';
 import { storeMeasurement, TWO_HALVES } from '../../../tests/support/synthetic-measurement';
-import { saveMeasurementEdits } from './save-edits';
 
 const SECOND_HALF = { fromS: 30, toS: 60 };
 

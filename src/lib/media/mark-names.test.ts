@@ -1,5 +1,5 @@
-import { buildMediaItem } from '../../../tests/support/record-builders';
 import { listMarkNames } from './mark-names';
+import { buildMediaItem } from '../../../tests/support/record-builders';
 
 const PRESET_NAMES = listMarkNames([]);
 

@@ -1,7 +1,7 @@
 import type { MediaItem } from '@/core/records';
 
-import { buildMeasurement, buildMediaItem } from '../../../tests/support/record-builders';
 import { createMediaSchema, getMediaFormValues, type MediaFormValues } from './media-form';
+import { buildMeasurement, buildMediaItem } from '../../../tests/support/record-builders';
 
 const ADDED_LATER = { addedAt: '2027-01-11T09:00:00.000Z', tOffsetS: 60 };
 

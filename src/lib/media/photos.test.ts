@@ -1,10 +1,10 @@
 import type { Position } from '@/core/records';
 import { RecordNotFoundError } from '@/lib/storage/record-codec';
 
-import { createImageBytes, createTestServices, relaunchTestServices } from '../../../dev/stand-ins';
-import { buildMeasurement } from '../../../tests/support/record-builders';
 import { deleteMediaItem, editMediaItem, listMediaItems } from './media-items';
 import { capturePhoto, findPhotoUri, importPhoto, STORED_PHOTO_MAX_EDGE_PX } from './photos';
+import { createImageBytes, createTestServices, relaunchTestServices } from '../../../dev/stand-ins';
+import { buildMeasurement } from '../../../tests/support/record-builders';
 
 const STAMP = { measurementId: 'measurement-1', tOffsetS: 10 };
 const POSITION = { lat: 52.4821, lon: -1.8932, accuracyM: 4 };

@@ -1,6 +1,6 @@
+import { listProjectSummaries } from './project-summaries';
 import { createTestServices } from '../../../dev/stand-ins';
 import { buildMeasurement, buildProject } from '../../../tests/support/record-builders';
-import { listProjectSummaries } from './project-summaries';
 
 const JANUARY = '2026-01-01T00:00:00.000Z';
 const FEBRUARY = '2026-02-01T00:00:00.000Z';

@@ -1,6 +1,6 @@
+import { createProject, projectFormSchema, updateProject } from './save-project';
 import { createTestServices } from '../../../dev/stand-ins';
 import { buildProject } from '../../../tests/support/record-builders';
-import { createProject, projectFormSchema, updateProject } from './save-project';
 
 function parseDetails(name: string) {
   return projectFormSchema.parse({ name, client: '', siteText: '', notes: '' });

@@ -1,5 +1,5 @@
-import { buildProject } from '../../../tests/support/record-builders';
 import { buildSearchKey, searchProjects } from './search-projects';
+import { buildProject } from '../../../tests/support/record-builders';
 
 const ITEMS = [
   buildProject({ name: 'Café façade', client: "O'Brien Ltd", siteText: '3 Mill Lane' }),

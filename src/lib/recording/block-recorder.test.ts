@@ -2,10 +2,10 @@ import type { Measurement } from '@/core/records';
 import { HEADER_BYTE_COUNT, RECORD_BYTE_COUNT } from '@/core/sample-file';
 import { getSampleFilePath } from '@/lib/samples';
 
-import { createTestServices } from '../../../dev/stand-ins';
-import { buildMeasurement } from '../../../tests/support/record-builders';
-import { buildMeterBlock } from '../../../tests/support/meter-block-builder';
 import { BlockRecorder } from './block-recorder';
+import { createTestServices } from '../../../dev/stand-ins';
+import { buildMeterBlock } from '../../../tests/support/meter-block-builder';
+import { buildMeasurement } from '../../../tests/support/record-builders';
 
 function createBlockRecorder(overrides: Partial<Measurement>) {
   const services = createTestServices();

@@ -1,3 +1,4 @@
+import { Recorder } from './recorder';
 import {
   createSilence,
   createTestServices,
@@ -9,7 +10,6 @@ import {
 import { connectMicrophone } from '../../../tests/support/calibration';
 import { buildMeasurement } from '../../../tests/support/record-builders';
 import { startRecording } from '../../../tests/support/recording';
-import { Recorder } from './recorder';
 
 const TRIGGERS: Record<string, (services: TestServices) => void> = {
   disconnected: ({ audioInput }) => audioInput.unplug(),

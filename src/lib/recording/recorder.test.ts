@@ -1,5 +1,6 @@
 import { FREE_MAX_DURATION_S } from '@/lib/entitlement/limits';
 
+import { Recorder } from './recorder';
 import {
   createClippingTone,
   createTestServices,
@@ -9,7 +10,6 @@ import {
 } from '../../../dev/stand-ins';
 import { calibrate, connectMicrophone } from '../../../tests/support/calibration';
 import { buildRequest, startRecording } from '../../../tests/support/recording';
-import { Recorder } from './recorder';
 
 describe('start', () => {
   it('saves the measurement as running', async () => {

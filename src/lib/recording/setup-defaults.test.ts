@@ -1,8 +1,8 @@
 import type { Tier } from '@/core/records';
 
+import { loadSetupDefaults } from './setup-defaults';
 import { createTestServices, setTier } from '../../../dev/stand-ins';
 import { buildMeasurement, buildProject } from '../../../tests/support/record-builders';
-import { loadSetupDefaults } from './setup-defaults';
 
 const PREVIOUS = buildMeasurement({
   name: 'Press 1',

@@ -4,6 +4,7 @@ import { getSampleFilePath } from '@/lib/samples';
 import { getPhotoPath } from '@/lib/storage/paths';
 import { BUILT_IN_TEMPLATES } from '@/lib/templates/built-in-templates';
 
+import { buildReport } from './build-report';
 import { createImageBytes, type TestServices } from '../../../dev/stand-ins';
 import {
   buildCalibration,
@@ -18,7 +19,6 @@ import {
   saveMediaItem,
   setUpProject,
 } from '../../../tests/support/report-fixtures';
-import { buildReport } from './build-report';
 
 const [SHORT_TEMPLATE, FULL_TEMPLATE] = BUILT_IN_TEMPLATES;
 

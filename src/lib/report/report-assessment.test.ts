@@ -2,6 +2,7 @@ import type { IntervalLengthMin } from '@/core/assessment';
 import type { Measurement } from '@/core/records';
 import { BUILT_IN_TEMPLATES } from '@/lib/templates/built-in-templates';
 
+import { buildReport } from './build-report';
 import type { TestServices } from '../../../dev/stand-ins';
 import { buildProject } from '../../../tests/support/record-builders';
 import {
@@ -9,7 +10,6 @@ import {
   saveMeasurement,
   setUpProject,
 } from '../../../tests/support/report-fixtures';
-import { buildReport } from './build-report';
 
 const [SHORT_TEMPLATE, FULL_TEMPLATE] = BUILT_IN_TEMPLATES;
 

@@ -7,9 +7,9 @@ import { LevelAccumulator } from '@/core/levels/level-accumulator';
 import { summarizeRecords } from '@/core/levels/level-totals';
 import { getMinuteBlocks, getMinuteCount } from '@/core/levels/minute-grid';
 
+import { computeResults, createLaeqPreview, openSampleSource } from './sample-analysis';
 import { generateSyntheticRecords, type SyntheticSamples } from '../../../dev/synthetic-samples';
 import { isWithin, setUpSamples } from '../../../tests/support/synthetic-measurement';
-import { computeResults, createLaeqPreview, openSampleSource } from './sample-analysis';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 60 };
 

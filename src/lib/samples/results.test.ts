@@ -1,8 +1,8 @@
 import type { Measurement } from '@/core/records';
 
+import { computeResults } from './sample-analysis';
 import type { SyntheticSamples } from '../../../dev/synthetic-samples';
 import { isWithin, setUpSamples } from '../../../tests/support/synthetic-measurement';
-import { computeResults } from './sample-analysis';
 
 const HALVES: SyntheticSamples = { spanS: 60, getLevelDb: (offsetS) => (offsetS < 30 ? 60 : 70) };
 

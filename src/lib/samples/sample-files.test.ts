@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { GAP_RECORD, HEADER_BYTE_COUNT, RECORD_BYTE_COUNT } from '@/core/sample-file';
 import type { FileStore } from '@/services';
 
+import { computeResults, openSampleSource } from './sample-analysis';
+import { getMinuteFilePath, getSampleFilePath, MINUTE_FILES } from './sample-paths';
+import { createSampleWriter } from './sample-writer';
 import { createTestServices } from '../../../dev/stand-ins';
 import { generateSyntheticRecords } from '../../../dev/synthetic-samples';
 import { buildMeasurement } from '../../../tests/support/record-builders';
 import { getVaryingLevelDb, setUpSamples } from '../../../tests/support/synthetic-measurement';
-import { computeResults, openSampleSource } from './sample-analysis';
-import { getMinuteFilePath, getSampleFilePath, MINUTE_FILES } from './sample-paths';
-import { createSampleWriter } from './sample-writer';
 
 const SAMPLES = { spanS: 200, getLevelDb: getVaryingLevelDb };
 const MEASUREMENT = buildMeasurement({ startedAt: '2027-01-10T21:55:23.400Z' });

@@ -3,12 +3,12 @@ import { BLOCK_DURATION_S } from '@/core/dsp/meter-block';
 import type { Results, TimeWeighting } from '@/core/records';
 import { encodeRecord } from '@/core/sample-file';
 
+import { computeResults } from './sample-analysis';
+import { createSampleWriter } from './sample-writer';
 import { createTestServices } from '../../../dev/stand-ins';
 import { createNoise, createTone, type Signal } from '../../../dev/stand-ins/signals';
 import { buildMeasurement } from '../../../tests/support/record-builders';
 import { isWithin } from '../../../tests/support/synthetic-measurement';
-import { computeResults } from './sample-analysis';
-import { createSampleWriter } from './sample-writer';
 
 const SAMPLE_RATE = 48000;
 const FULL_SCALE_DB = 120;

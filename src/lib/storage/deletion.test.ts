@@ -1,5 +1,3 @@
-import { createTestServices, relaunchTestServices } from '../../../dev/stand-ins';
-import { buildMeasurement, buildProject } from '../../../tests/support/record-builders';
 import {
   deleteAllData,
   deleteMeasurement,
@@ -8,6 +6,8 @@ import {
   MeasurementInProgressError,
 } from './deletion';
 import { getPhotoPath } from './paths';
+import { createTestServices, relaunchTestServices } from '../../../dev/stand-ins';
+import { buildMeasurement, buildProject } from '../../../tests/support/record-builders';
 
 async function saveMeasurement({ records, dataFiles }, id, projectId) {
   await records.measurements.save(buildMeasurement({ id, projectId }));

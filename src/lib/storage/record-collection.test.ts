@@ -1,6 +1,6 @@
+import { RecordNotFoundError, UnreadableRecordError } from './record-codec';
 import { createTestServices } from '../../../dev/stand-ins';
 import { buildProject } from '../../../tests/support/record-builders';
-import { RecordNotFoundError, UnreadableRecordError } from './record-codec';
 
 const PROJECT_KEY = 'levelbook/project/project-1';
 

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { KeyValueStore } from '@/services';
 
-import { parseRecord, serializeRecord, RecordNotFoundError } from './record-codec';
+import { parseRecord, RecordNotFoundError, serializeRecord } from './record-codec';
 import type { WriteQueue } from './write-queue';
 
 // Bounds one native call and the parsing that follows it.

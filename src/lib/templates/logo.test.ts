@@ -1,8 +1,8 @@
 import { getLogoPath } from '@/lib/storage/paths';
 
+import { MAX_LOGO_BYTES, pickLogo, removeUnusedLogos } from './logo';
 import { createImageBytes, createTestServices } from '../../../dev/stand-ins';
 import { buildTemplateOf } from '../../../tests/support/report-fixtures';
-import { MAX_LOGO_BYTES, pickLogo, removeUnusedLogos } from './logo';
 
 function createServicesWithImage(byteCount: number) {
   const services = createTestServices();

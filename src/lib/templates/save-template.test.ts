@@ -3,11 +3,11 @@ import { deleteTemplate } from '@/lib/storage/deletion';
 import { getLogoPath } from '@/lib/storage/paths';
 import { RecordNotFoundError } from '@/lib/storage/record-codec';
 
-import { createImageBytes, createTestServices } from '../../../dev/stand-ins';
-import { buildTemplateOf } from '../../../tests/support/report-fixtures';
 import { FULL_TEMPLATE } from './built-in-templates';
 import { duplicateTemplate, updateTemplate } from './save-template';
 import { getTemplateFormValues } from './template-form';
+import { createImageBytes, createTestServices } from '../../../dev/stand-ins';
+import { buildTemplateOf } from '../../../tests/support/report-fixtures';
 
 async function saveTemplateWithLogo() {
   const services = createTestServices();

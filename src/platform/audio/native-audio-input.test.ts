@@ -1,9 +1,9 @@
+import { createNativeAudioInput } from './native-audio-input';
 import {
   BUILT_IN_DEVICES,
   createFakeAudioLibrary,
   USB_DEVICES,
 } from '../../../tests/support/fake-audio-library';
-import { createNativeAudioInput } from './native-audio-input';
 
 const NOTIFICATION = { title: 'Measuring', text: 'North façade' };
 
