@@ -17,6 +17,8 @@ export class SamplePipeline {
   private frameCount = 0;
   /** The frameCount at the end of the latest paused buffer. */
   private pauseEndFrameCount = 0;
+  /** An input can deliver zeros while it starts. */
+  private firstSoundFrameIndex = Infinity;
   private meteredBlockCount = PRE_ROLL_BLOCK_COUNT;
 
   constructor(
@@ -41,6 +43,10 @@ export class SamplePipeline {
   process(samples: Float32Array): void {
     // The meter never receives the delay's sound, which Slow and Impulse would hold for seconds.
     const meteredSamples = samples.subarray(this.remainingDelayFrameCount);
+    if (this.firstSoundFrameIndex === Infinity) {
+      const soundIndex = samples.findIndex((sample) => sample !== 0);
+      if (soundIndex >= 0) this.firstSoundFrameIndex = this.frameCount + soundIndex;
+    }
     this.frameCount += samples.length;
     if (this.isPaused) this.pauseEndFrameCount = this.frameCount;
 
@@ -61,6 +67,9 @@ export class SamplePipeline {
   private addBlock(block: MeterBlock): void {
     const startS = this.meteredBlockCount++ * BLOCK_DURATION_S;
     const startFrameIndex = this.delayFrameCount + Math.floor(startS * this.sampleRate);
-    this.blocks.addBlock(block, startFrameIndex < this.pauseEndFrameCount);
+    // The detectors need one block of sound to settle; until then a block counts as a gap.
+    const soundS = (startFrameIndex - this.firstSoundFrameIndex) / this.sampleRate;
+    const isSilent = block.isSilent || soundS < BLOCK_DURATION_S;
+    this.blocks.addBlock({ ...block, isSilent }, startFrameIndex < this.pauseEndFrameCount);
   }
 }
