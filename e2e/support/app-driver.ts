@@ -8,6 +8,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useGuardedPress';
 const START_TIME = '2027-01-10T22:20:00.000Z';
 const DRAG_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
+const FLING_TIMEOUT_MS = 400;
 
 interface OpenOptions extends Partial<PreviewSettings> {
   tier?: Tier;
@@ -113,5 +114,7 @@ export class AppDriver {
       await this.page.waitForTimeout(FRAME_DURATION_MS);
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    // Chromium takes a tap straight after a drag as the end of a fling, and sends no click.
+    await this.page.waitForTimeout(FLING_TIMEOUT_MS);
   }
 }
