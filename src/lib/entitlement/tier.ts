@@ -1,8 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Entitlement, Tier } from '@/core/records';
 
-const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const CACHE_LIFETIME_MS = 7 * millisecondsInDay;
 // Tolerates a clock correction without letting a clock set back extend the cache.
-const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
+const MAX_CLOCK_SKEW_MS = millisecondsInDay;
 
 /** The cached entitlement is trusted for 7 days after checkedAt, and never past expiresAt. */
 export function getTier({ premium, checkedAt, expiresAt }: Entitlement, now: Date): Tier {

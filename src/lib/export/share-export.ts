@@ -1,10 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { throwIfAborted } from '@/lib/abort';
 import type { Dependencies } from '@/lib/dependencies';
 
 export const EXPORTS_DIRECTORY = 'exports';
 
 // A receiving app may read a shared file long after the share sheet has closed.
-const RETENTION_MS = 24 * 60 * 60 * 1000;
+const RETENTION_MS = millisecondsInDay;
 
 export type ShareDependencies = Pick<
   Dependencies,

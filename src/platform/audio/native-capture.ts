@@ -1,3 +1,4 @@
+import { MIN_SAMPLE_RATE } from '@/core/dsp/level-meter';
 import type {
   AudioInterruptionCause,
   CaptureListener,
@@ -14,7 +15,6 @@ import { type RecordingNotification, showRecordingNotification } from './recordi
 
 // Two channels, because the library averages a two-channel interface when asked for one.
 const CALLBACK_FORMAT = { sampleRate: 48000, channelCount: 2, bufferLength: 6000 };
-const MIN_HARDWARE_SAMPLE_RATE = 44100;
 const FIRST_BUFFER_TIMEOUT_MS = 3000;
 const LAST_BUFFER_TIMEOUT_MS = 500;
 
@@ -64,7 +64,7 @@ export class NativeCapture {
     if (!device) return createFailure('inputMismatch');
     await manager.setInputDevice(device.id);
     // iOS would upsample a speech-band input to the callback's rate without notice.
-    if (os === 'ios' && manager.getDevicePreferredSampleRate() < MIN_HARDWARE_SAMPLE_RATE) {
+    if (os === 'ios' && manager.getDevicePreferredSampleRate() < MIN_SAMPLE_RATE) {
       return createFailure('sampleRateTooLow');
     }
 
